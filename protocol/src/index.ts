@@ -1,0 +1,12 @@
+export * from './account/index.ts';
+export * from './chunks.ts';
+export * from './collections.ts';
+export * from './errors.ts';
+export * as field from './fields.ts';
+export * from './frame.ts';
+export * from './items.ts';
+export * from './limits.ts';
+export * from './ping.ts';
+export * from './route.ts';
+export * from './sync.ts';
+export * from './transfer.ts';

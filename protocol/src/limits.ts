@@ -1,0 +1,39 @@
+const KIB = 1024;
+const MIB = 1024 * KIB;
+const GIB = 1024 * MIB;
+
+export const FORMAT_VERSION = 1;
+
+/** Plain bytes in every chunk but a file's last. One sealed chunk fits a proxy's usual 1 MB. */
+export const CHUNK_BYTES = 512 * KIB;
+export const NONCE_BYTES = 24;
+export const TAG_BYTES = 16;
+export const SEAL_OVERHEAD = NONCE_BYTES + TAG_BYTES;
+
+export const FREE_QUOTA_BYTES = 10 * GIB;
+export const MAX_FILE_BYTES = 10 * GIB;
+/** Previews cost no quota, so they are capped instead. */
+export const MAX_PREVIEW_BYTES = 256 * KIB;
+export const MAX_PREVIEWS_PER_ITEM = 16;
+export const MAX_FILES_PER_ITEM = 256;
+
+/** The most chunks in one run, and so 8 MiB of plain bytes. */
+export const MAX_RUN_CHUNKS = 16;
+/** The most runs, files or items that one call may name. */
+export const MAX_BATCH = 500;
+/** Sealed content in one upload request or one download reply. */
+export const MAX_CONTENT_BYTES = MAX_RUN_CHUNKS * CHUNK_BYTES + MAX_BATCH * SEAL_OVERHEAD;
+/** A JSON body, or the JSON header of a frame. */
+export const MAX_JSON_BYTES = 4 * MIB;
+
+/** A sealed file or item record, as base64url text. */
+export const MAX_RECORD_CHARS = 32 * KIB;
+export const MAX_COLLECTION_RECORD_CHARS = 256 * KIB;
+export const MAX_COLLECTIONS = 10_000;
+export const MAX_MEMBERS = 100;
+export const MAX_ALBUM_NAME_LENGTH = 100;
+export const MAX_CHANGES_PAGE = 2000;
+
+export const TRASH_DAYS = 30;
+/** An upload that has received nothing for this long gives its quota back. */
+export const ABANDONED_UPLOAD_DAYS = 7;
