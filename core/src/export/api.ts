@@ -1,0 +1,3 @@
+export interface ExportApi {
+  cancel(): Promise<void>;
+}

@@ -1,0 +1,79 @@
+import type { Schema } from '../store/migrate.ts';
+
+/** This device's index of what the server holds. It has no key in the clear. */
+export const librarySchema: Schema = {
+  name: 'library',
+  steps: [
+    [
+      `CREATE TABLE state (name TEXT PRIMARY KEY, value TEXT NOT NULL)`,
+      `CREATE TABLE collections (
+        id TEXT PRIMARY KEY,
+        record TEXT NOT NULL,
+        signature TEXT NOT NULL,
+        owner_key TEXT NOT NULL,
+        -- Every change up to synced_to is here, except those below backfill_before, if it is set.
+        synced_to INTEGER NOT NULL DEFAULT 0,
+        backfill_before INTEGER
+      )`,
+      // The columns from type on are derived from the item's record and files.
+      `CREATE TABLE items (
+        id TEXT PRIMARY KEY,
+        owned INTEGER NOT NULL,
+        revision INTEGER NOT NULL,
+        record TEXT NOT NULL,
+        type TEXT NOT NULL,
+        name TEXT NOT NULL,
+        taken_local TEXT NOT NULL,
+        duration REAL,
+        shown_file_id TEXT NOT NULL,
+        preview_id TEXT,
+        blurhash TEXT,
+        live_id TEXT,
+        stem TEXT NOT NULL,
+        -- 'gallery', 'hidden' or 'trash'
+        place TEXT NOT NULL,
+        favourite INTEGER NOT NULL,
+        trashed_at INTEGER
+      )`,
+      `CREATE INDEX items_by_time ON items (place, owned, taken_local, id)`,
+      `CREATE INDEX items_by_live_id ON items (live_id) WHERE live_id IS NOT NULL`,
+      `CREATE INDEX items_by_stem ON items (stem)`,
+      `CREATE TABLE files (
+        item_id TEXT NOT NULL,
+        id TEXT NOT NULL,
+        role TEXT NOT NULL,
+        size INTEGER NOT NULL,
+        content_hash TEXT NOT NULL,
+        record TEXT NOT NULL,
+        digest TEXT NOT NULL,
+        collection_id TEXT NOT NULL,
+        key_version INTEGER NOT NULL,
+        wrap TEXT NOT NULL,
+        UNIQUE (item_id, id)
+      )`,
+      `CREATE INDEX files_by_size ON files (size) WHERE role NOT IN ('preview', 'sidecar')`,
+      `CREATE TABLE damaged_files (id TEXT PRIMARY KEY, item_id TEXT NOT NULL)`,
+      `CREATE TABLE entries (
+        collection_id TEXT NOT NULL,
+        item_id TEXT NOT NULL,
+        -- The files that have a wrap in this collection, as a JSON array.
+        file_ids TEXT NOT NULL,
+        PRIMARY KEY (collection_id, item_id)
+      ) WITHOUT ROWID`,
+      `CREATE INDEX entries_by_item ON entries (item_id)`,
+      `CREATE TABLE asset_tokens (token TEXT PRIMARY KEY, item_id TEXT NOT NULL) WITHOUT ROWID`,
+      `CREATE TABLE purged_items (id TEXT PRIMARY KEY, revision INTEGER NOT NULL) WITHOUT ROWID`,
+      `CREATE TABLE purged_files (
+        size INTEGER NOT NULL,
+        content_hash TEXT NOT NULL,
+        item_id TEXT NOT NULL,
+        PRIMARY KEY (size, content_hash)
+      ) WITHOUT ROWID`,
+      `CREATE TABLE unreadable_entries (
+        collection_id TEXT NOT NULL,
+        item_id TEXT NOT NULL,
+        PRIMARY KEY (collection_id, item_id)
+      ) WITHOUT ROWID`,
+    ],
+  ],
+};

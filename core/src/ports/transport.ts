@@ -1,0 +1,26 @@
+export interface HttpRequest {
+  url: string;
+  method: 'GET' | 'POST';
+  headers: Record<string, string>;
+  /** Sent end to end. The transport leaves them intact, since a request may be repeated. */
+  body?: Uint8Array[];
+  signal?: AbortSignal;
+  /**
+   * Marks file content. A host may hand an upload to the system to finish in the background, where
+   * `unmeteredOnly` must still hold.
+   */
+  content?: { direction: 'up' | 'down'; unmeteredOnly: boolean };
+}
+
+export interface HttpReply {
+  status: number;
+  /** The engine keeps this buffer. */
+  body: Uint8Array;
+}
+
+/**
+ * Resolves with any reply, whatever its status, and follows no redirect. Throws `offline` when the
+ * server cannot be reached or the connection drops or stalls, `certificate` when its certificate is
+ * not trusted, and `cancelled` after `signal`.
+ */
+export type Transport = (request: HttpRequest) => Promise<HttpReply>;

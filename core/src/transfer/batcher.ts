@@ -1,0 +1,74 @@
+interface Waiting<Job, Result> {
+  job: Job;
+  weight: number;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+export interface BatcherOptions<Job, Result> {
+  /** Gives one result for each job, in order. */
+  run(jobs: Job[]): Promise<Result[]>;
+  batchesAtOnce: number;
+  maxJobs: number;
+  /** Asked for each batch. A job heavier than this goes alone. */
+  maxWeight?(): number;
+}
+
+/**
+ * Lets jobs share a request or a transaction without any of them waiting on a timer: a batch takes
+ * whatever has gathered by the time a slot is free. Lighter batches start only while at most half of
+ * the slots are busy, so that under load they fill up.
+ */
+export class Batcher<Job, Result> {
+  private readonly options: BatcherOptions<Job, Result>;
+  private readonly waiting: Waiting<Job, Result>[] = [];
+  private waitingWeight = 0;
+  private running = 0;
+  private scheduled = false;
+
+  constructor(options: BatcherOptions<Job, Result>) {
+    this.options = options;
+  }
+
+  add(job: Job, weight = 0): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push({ job, weight, resolve, reject });
+      this.waitingWeight += weight;
+      if (this.scheduled) return;
+      this.scheduled = true;
+      void Promise.resolve().then(() => {
+        this.scheduled = false;
+        this.fillSlots();
+      });
+    });
+  }
+
+  private fillSlots(): void {
+    const { batchesAtOnce, maxJobs, maxWeight } = this.options;
+    while (this.waiting.length > 0 && this.running < batchesAtOnce) {
+      const limit = maxWeight?.() ?? Infinity;
+      const isLight = this.waiting.length < maxJobs && this.waitingWeight < limit / 2;
+      if (isLight && this.running >= Math.ceil(batchesAtOnce / 2)) return;
+      let count = 1;
+      let weight = this.waiting[0]!.weight;
+      while (count < Math.min(maxJobs, this.waiting.length)) {
+        if (weight + this.waiting[count]!.weight > limit) break;
+        weight += this.waiting[count++]!.weight;
+      }
+      this.waitingWeight -= weight;
+      void this.start(this.waiting.splice(0, count));
+    }
+  }
+
+  private async start(batch: Waiting<Job, Result>[]): Promise<void> {
+    this.running++;
+    try {
+      const results = await this.options.run(batch.map(({ job }) => job));
+      batch.forEach(({ resolve }, index) => resolve(results[index]!));
+    } catch (error) {
+      for (const { reject } of batch) reject(error);
+    }
+    this.running--;
+    this.fillSlots();
+  }
+}
