@@ -9,6 +9,8 @@ export const captureTime = z.looseObject({
     .string()
     .regex(/^[+-]\d\d:\d\d$/)
     .optional(),
+  /** The source gave only an instant, so `offset` is that of the device that backed it up. */
+  zoneGuessed: z.boolean().optional(),
   /** `tag`, `library`, `name` or `file`, in falling order of trust. */
   source: z.string(),
 });
