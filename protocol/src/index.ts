@@ -10,3 +10,4 @@ export * from './ping.ts';
 export * from './route.ts';
 export * from './sync.ts';
 export * from './transfer.ts';
+export * from './web-policy.ts';

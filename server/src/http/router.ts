@@ -1,0 +1,160 @@
+import { Readable } from 'node:stream';
+import {
+  FRAME_PREFIX_BYTES,
+  FRAME_TYPE,
+  KeepsakeError,
+  MAX_CONTENT_BYTES,
+  MAX_JSON_BYTES,
+  frameHead,
+  splitFrame,
+  type InputOf,
+  type OutputOf,
+  type Route,
+} from '@keepsake/protocol';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { BodyReader } from './body-reader.ts';
+import { parseInput } from './errors.ts';
+
+export interface Caller {
+  accountId: string;
+  sessionId: string;
+}
+
+export interface PublicCall<R extends Route> {
+  input: InputOf<R>;
+  ip: string;
+  origin: string | undefined;
+  userAgent: string | undefined;
+}
+
+export type Call<R extends Route> = PublicCall<R> & Caller;
+
+export interface Download<R extends Route> {
+  header: OutputOf<R>;
+  content: Uint8Array[];
+}
+
+export interface RouterOptions {
+  authenticate(token: string): Promise<Caller | null>;
+  /** Awaited before every reply, so that none tells of a commit that a power cut could undo. */
+  durable(): Promise<void>;
+}
+
+/** Nobody has signed in yet, and none of these calls carries much. */
+const MAX_PUBLIC_JSON_BYTES = 64 * 1024;
+const MAX_FRAME_BYTES = FRAME_PREFIX_BYTES + MAX_JSON_BYTES + MAX_CONTENT_BYTES;
+
+async function readFrameHeader(body: BodyReader): Promise<unknown> {
+  const prefix = Buffer.concat(await body.take(FRAME_PREFIX_BYTES));
+  const length = prefix.readUInt32BE();
+  if (length > MAX_JSON_BYTES) throw new KeepsakeError('request_too_large');
+  return splitFrame(Buffer.concat([prefix, ...(await body.take(length))])).header;
+}
+
+/** Joins the routes of `protocol` to their handlers: access, input and output are checked here. */
+export class Router {
+  readonly routes: Route[] = [];
+  private readonly app: FastifyInstance;
+  private readonly options: RouterOptions;
+  private readonly callers = new WeakMap<FastifyRequest, Caller>();
+
+  constructor(app: FastifyInstance, options: RouterOptions) {
+    this.app = app;
+    this.options = options;
+    app.addContentTypeParser(FRAME_TYPE, (_request, _body, done) => done(null));
+  }
+
+  addPublic<R extends Route>(
+    route: R,
+    handle: (call: PublicCall<R>) => Promise<OutputOf<R>>,
+  ): void {
+    this.mount(route, 'public', async (request) =>
+      route.output.parse(await handle(this.call(route, request))),
+    );
+  }
+
+  add<R extends Route>(route: R, handle: (call: Call<R>) => Promise<OutputOf<R>>): void {
+    this.mount(route, 'session', async (request) =>
+      route.output.parse(await handle(this.call(route, request))),
+    );
+  }
+
+  /** For a route whose request is a frame. The handler reads the content as it arrives. */
+  addUpload<R extends Route>(
+    route: R,
+    handle: (call: Call<R>, content: BodyReader) => Promise<OutputOf<R>>,
+  ): void {
+    this.mount(route, 'session', async (request) => {
+      if (request.mediaType !== FRAME_TYPE) throw new KeepsakeError('bad_request');
+      if (Number(request.headers['content-length']) > MAX_FRAME_BYTES) {
+        throw new KeepsakeError('request_too_large');
+      }
+      const body = new BodyReader(request.raw);
+      try {
+        return await handle(this.call(route, request, await readFrameHeader(body)), body);
+      } finally {
+        await body.release();
+        request.raw.resume();
+      }
+    });
+  }
+
+  /** For a route whose reply is a frame. `sent` resolves once the content is no longer needed. */
+  addDownload<R extends Route>(
+    route: R,
+    handle: (call: Call<R>, sent: Promise<void>) => Promise<Download<R>>,
+  ): void {
+    this.mount(route, 'session', async (request, reply) => {
+      const sent = new Promise<void>((resolve) => {
+        if (reply.raw.destroyed) resolve();
+        else reply.raw.once('close', resolve);
+      });
+      const { header, content } = await handle(this.call(route, request), sent);
+      const parts = [frameHead(header), ...content];
+      const length = parts.reduce((sum, part) => sum + part.length, 0);
+      void reply.type(FRAME_TYPE).header('content-length', length);
+      return Readable.from(parts);
+    });
+  }
+
+  private call<R extends Route>(
+    route: R,
+    request: FastifyRequest,
+    input: unknown = route.method === 'GET' ? request.query : request.body,
+  ): Call<R> {
+    return {
+      ...this.callers.get(request)!,
+      input: parseInput(route.input, input) as InputOf<R>,
+      ip: request.ip,
+      origin: request.headers.origin,
+      userAgent: request.headers['user-agent'],
+    };
+  }
+
+  private mount(
+    route: Route,
+    access: Route['access'],
+    answer: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
+  ): void {
+    if (route.access !== access) throw new Error(`${route.path} has ${route.access} access`);
+    this.routes.push(route);
+    this.app.route({
+      method: route.method,
+      url: route.path,
+      bodyLimit: access === 'session' ? MAX_JSON_BYTES : MAX_PUBLIC_JSON_BYTES,
+      // Before the body is read, so that a stranger cannot make us buffer one.
+      onRequest: async (request, reply) => {
+        void reply.header('cache-control', 'no-store');
+        if (access === 'session') this.callers.set(request, await this.identify(request));
+      },
+      handler: (request, reply) => answer(request, reply).finally(this.options.durable),
+    });
+  }
+
+  private async identify(request: FastifyRequest): Promise<Caller> {
+    const token = /^Bearer (\S{1,512})$/i.exec(request.headers.authorization ?? '')?.[1];
+    const caller = token && (await this.options.authenticate(token));
+    if (!caller) throw new KeepsakeError('unauthorized');
+    return caller;
+  }
+}

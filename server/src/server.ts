@@ -1,0 +1,91 @@
+import type { AddressInfo } from 'node:net';
+import { ping, type Route } from '@keepsake/protocol';
+import type { FastifyInstance } from 'fastify';
+import { accountJobs, authenticate, registerAccountRoutes, signUpMode } from './account/index.ts';
+import { createApp } from './http/app.ts';
+import { openApiDocument } from './http/openapi.ts';
+import { Router } from './http/router.ts';
+import { Scheduler } from './jobs/scheduler.ts';
+import { openServices, type Overrides, type Services } from './services.ts';
+import { SettingError, parseSettings, type Settings, type SettingsInput } from './settings.ts';
+
+const API_VERSION = 1;
+/** How long requests under way may take to finish when the server stops. */
+const SHUTDOWN_GRACE_MS = 10_000;
+
+export interface Server {
+  /** Where it listens, which behind a proxy is not its public address. */
+  url: string;
+  routes: Route[];
+  services: Services;
+  scheduler: Scheduler;
+  close(): Promise<void>;
+}
+
+export interface ServerOverrides extends Overrides {
+  /** Sees the app before the API's routes are added. */
+  prepare?(app: FastifyInstance): void;
+  /** Leaves it to the caller to run the jobs. */
+  manualJobs?: boolean;
+}
+
+function addRoutes(app: FastifyInstance, services: Services): Route[] {
+  const router = new Router(app, {
+    authenticate: (token) => authenticate(services, token),
+    durable: services.database.durable,
+  });
+  router.addPublic(ping, async () => ({
+    service: 'keepsake' as const,
+    apiVersion: API_VERSION,
+    signUp: await signUpMode(services),
+    supportEmail: services.settings.supportEmail,
+    canPurchase: services.settings.publicUrl === null,
+  }));
+  registerAccountRoutes(router, services);
+
+  let document: object | undefined;
+  app.get('/api/openapi.json', () => (document ??= openApiDocument(router.routes, API_VERSION)));
+  return router.routes;
+}
+
+async function listen(app: FastifyInstance, { host, port, tls }: Settings): Promise<string> {
+  await app.ready();
+  await app.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
+    const setting = cause.code === 'EADDRINUSE' || cause.code === 'EACCES' ? 'port' : 'host';
+    throw new SettingError(setting, `cannot be used: ${cause.message}`, { cause });
+  });
+  const name = host.includes(':') ? `[${host}]` : host;
+  return `${tls ? 'https' : 'http'}://${name}:${(app.server.address() as AddressInfo).port}`;
+}
+
+async function stopListening(app: FastifyInstance): Promise<void> {
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Throws `SettingError` for a setting that cannot work. */
+export async function startServer(
+  input: SettingsInput,
+  overrides: ServerOverrides = {},
+): Promise<Server> {
+  const services = await openServices(parseSettings(input), overrides);
+  try {
+    const app = await createApp(services);
+    overrides.prepare?.(app);
+    const routes = addRoutes(app, services);
+    const scheduler = new Scheduler(services, accountJobs(services));
+    const url = await listen(app, services.settings);
+    if (!overrides.manualJobs) scheduler.start();
+    const close = async (): Promise<void> => {
+      await Promise.all([stopListening(app), scheduler.stop()]);
+      await services.close();
+    };
+    return { url, routes, services, scheduler, close };
+  } catch (error) {
+    await services.close();
+    throw error;
+  }
+}

@@ -1,0 +1,40 @@
+import { mkdir } from 'node:fs/promises';
+import { pino, type DestinationStream } from 'pino';
+import { systemClock, type Clock } from './clock.ts';
+import type { Context } from './context.ts';
+import type { Database } from './database/database.ts';
+import { migrate } from './database/migrate.ts';
+import { openDatabase } from './database/open.ts';
+import { migrations } from './database/tables.ts';
+import { SettingError, type Settings } from './settings.ts';
+
+/** Parts that a test or an embedding program supplies itself. */
+export interface Overrides {
+  clock?: Clock;
+  database?: Database;
+  logTo?: DestinationStream;
+}
+
+/** All that the server and the admin commands stand on. */
+export interface Services extends Context {
+  database: Database;
+  close(): Promise<void>;
+}
+
+export async function openServices(
+  settings: Settings,
+  { clock = systemClock, logTo = process.stderr, ...overrides }: Overrides = {},
+): Promise<Services> {
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((cause: Error) => {
+    throw new SettingError('dataDir', `cannot be created: ${cause.message}`, { cause });
+  });
+  const log = pino({ level: settings.logLevel }, logTo);
+  const database = overrides.database ?? (await openDatabase(settings, log));
+  try {
+    await migrate(database.db, migrations);
+    return { db: database.db, database, clock, log, settings, close: () => database.close() };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
