@@ -1,0 +1,13 @@
+/** A buffer of its own, not zeroed, which can move to another thread. */
+export function allocate(length: number): Uint8Array {
+  return new Uint8Array(Buffer.allocUnsafeSlow(length).buffer, 0, length);
+}
+
+export function spansItsBuffer(bytes: Uint8Array): boolean {
+  return bytes.length === bytes.buffer.byteLength;
+}
+
+/** Frees a buffer now. Left to the collector, spent runs pile up by the hundred megabytes. */
+export function release(bytes: Uint8Array): void {
+  if (spansItsBuffer(bytes)) (bytes.buffer as ArrayBuffer).transfer(0);
+}

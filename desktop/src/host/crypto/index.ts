@@ -1,0 +1,59 @@
+import { availableParallelism } from 'node:os';
+import { KeepsakeError } from '@keepsake/core';
+import type { CryptoPort, PasswordCost, RunJob, RunResult } from '@keepsake/core/crypto/port';
+import { Pool } from './pool.ts';
+import { native, sodium } from './sodium.ts';
+import { perform, sha256, type Task } from './tasks.ts';
+
+/** Below this, the trip to a thread and back costs the main thread more than the work does. */
+const TINY_BYTES = 32 * 1024;
+/** About as much as one core seals in the time that a thread takes to start. */
+const BYTES_BEFORE_THREADS = 24 * 1024 * 1024;
+/** Six threads seal faster than a fast disk reads. */
+const MOST_THREADS = 6;
+const STRETCHED_BYTES = 32;
+
+export interface CryptoOptions {
+  /** How much work the calling thread does before any other starts. */
+  bytesBeforeThreads?: number;
+}
+
+function stretchPassword(
+  password: Uint8Array,
+  salt: Uint8Array,
+  { passes, memoryBytes }: PasswordCost,
+): Promise<Uint8Array> {
+  const out = new Uint8Array(STRETCHED_BYTES);
+  const algorithm = native.crypto_pwhash_ALG_ARGON2ID13;
+  return new Promise((resolve, reject) => {
+    // Bad arguments throw at once, so a later failure can only be the allocation.
+    native.crypto_pwhash_async(out, password, salt, passes, memoryBytes, algorithm, (cause) =>
+      cause ? reject(new KeepsakeError('out_of_memory', {}, { cause })) : resolve(out),
+    );
+  });
+}
+
+function runTask(kind: 'seal' | 'open', job: RunJob): Task {
+  const { fileId, fileSize, first, count, bytes } = job;
+  return { kind, fileId, fileSize, first, count, bytes, key: new Uint8Array(job.key) };
+}
+
+export function createCrypto(options: CryptoOptions = {}): CryptoPort & { close(): Promise<void> } {
+  const pool = new Pool(Math.min(MOST_THREADS, Math.max(1, availableParallelism() - 1)));
+  let allowance = options.bytesBeforeThreads ?? BYTES_BEFORE_THREADS;
+
+  function run(task: Task): Promise<RunResult | null> {
+    allowance -= task.bytes.length;
+    return allowance >= 0 || task.bytes.length < TINY_BYTES ? perform(task) : pool.run(task);
+  }
+
+  return {
+    sodium,
+    sha256,
+    stretchPassword,
+    digestRun: (bytes) => run({ kind: 'digest', bytes }) as Promise<RunResult>,
+    sealRun: (job) => run(runTask('seal', job)) as Promise<RunResult>,
+    openRun: (job) => run(runTask('open', job)),
+    close: () => pool.close(),
+  };
+}

@@ -1,0 +1,64 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Database, Databases, SqlValue, Write } from '@keepsake/core/ports/database';
+import type { Statement } from 'better-sqlite3';
+import { onDisk, openSqlite } from './sqlite.ts';
+
+const MOST_STATEMENTS = 500;
+const CACHE_KIB = 32 * 1024;
+
+/** A `Buffer`'s `slice` does not copy, so the engine is given plain arrays. */
+function withPlainBlobs(rows: Record<string, unknown>[]): unknown[] {
+  for (const row of rows) {
+    for (const column in row) {
+      const value = row[column];
+      if (Buffer.isBuffer(value)) {
+        row[column] = new Uint8Array(value.buffer, value.byteOffset, value.length);
+      }
+    }
+  }
+  return rows;
+}
+
+function openDatabase(path: string): Database {
+  const db = openSqlite(path);
+  // A power cut may undo the last commits but cannot corrupt. The server's copy is what counts.
+  onDisk(() => db.pragma('journal_mode = WAL'));
+  db.pragma('synchronous = NORMAL');
+  db.pragma(`cache_size = -${CACHE_KIB}`);
+
+  const statements = new Map<string, Statement<[SqlValue[]], Record<string, unknown>>>();
+  function prepared(sql: string): Statement<[SqlValue[]], Record<string, unknown>> {
+    if (!statements.has(sql)) {
+      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      statements.set(sql, db.prepare<[SqlValue[]], Record<string, unknown>>(sql));
+    }
+    return statements.get(sql)!;
+  }
+
+  const transaction = db.transaction((writes: Write[]) => {
+    for (const { sql, rows } of writes) {
+      for (const row of rows) prepared(sql).run(row);
+    }
+  });
+
+  return {
+    all: async <Row>(sql: string, values: SqlValue[] = []) =>
+      withPlainBlobs(onDisk(() => prepared(sql).all(values))) as Row[],
+    // A deferred transaction would fail, not wait, when another process wrote first.
+    write: async (writes) => onDisk(() => transaction.immediate(writes)),
+    close: async () => void db.close(),
+  };
+}
+
+export function createDatabases(folder: string): Databases {
+  const pathOf = (accountId: string): string => join(folder, `${encodeURIComponent(accountId)}.db`);
+  return {
+    open: async (accountId) => openDatabase(pathOf(accountId)),
+    async remove(accountId) {
+      for (const ending of ['-wal', '-shm', '']) {
+        await rm(pathOf(accountId) + ending, { force: true });
+      }
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { mkdirSync, realpathSync } from 'node:fs';
+import { hostname } from 'node:os';
+import { join } from 'node:path';
+import { systemClock, type Capacity, type Clock } from '@keepsake/core/ports/device';
+import type { Host } from '@keepsake/core/ports/host';
+import { createCrypto, type CryptoOptions } from './crypto/index.ts';
+import { createDatabases } from './databases.ts';
+import { createExports } from './exports/index.ts';
+import { openKeyValueFile } from './key-value.ts';
+import { createPictures } from './pictures/index.ts';
+import { createSecrets, systemKeychain } from './secrets.ts';
+import { createFolderSource } from './source/index.ts';
+import { onDisk } from './sqlite.ts';
+import { createTransport, type TransportOptions } from './transport.ts';
+
+const MIB = 1024 * 1024;
+const CAPACITY: Capacity = {
+  runChunks: 16,
+  bytesAtOnce: 64 * MIB,
+  assetsAtOnce: 192,
+  requestsAtOnce: 6,
+};
+
+export interface NodeHostOptions extends CryptoOptions, TransportOptions {
+  /** This device's state folder. It is made if it is missing. */
+  home: string;
+  /** False keeps new secrets in an owner-only file in `home`, even where there is a keychain. */
+  keychain?: boolean;
+  /** A file counts as still being written until it has been left alone for this long. */
+  settleMs?: number;
+  defaultServerUrl?: string;
+  deviceName?: string;
+  clock?: Clock;
+  capacity?: Partial<Capacity>;
+}
+
+export interface NodeHost extends Host {
+  /** Call it after the engine has closed. */
+  close(): Promise<void>;
+}
+
+/** The engine's ports on a computer. Threads, connections and decoders start on first use. */
+export async function openNodeHost(options: NodeHostOptions): Promise<NodeHost> {
+  onDisk(() => mkdirSync(options.home, { recursive: true, mode: 0o700 }));
+  const home = realpathSync.native(options.home);
+  const crypto = createCrypto(options);
+  const transport = createTransport(options);
+  const settings = openKeyValueFile(join(home, 'settings.db'));
+  const secretsFile = openKeyValueFile(join(home, 'secrets.db'));
+  const source = createFolderSource({ excluded: [home], settleMs: options.settleMs });
+  const pictures = createPictures();
+
+  return {
+    deviceName: options.deviceName ?? hostname(),
+    defaultServerUrl: options.defaultServerUrl ?? null,
+    allowPrivateHttp: false,
+    crypto,
+    databases: createDatabases(join(home, 'accounts')),
+    settings,
+    secrets: createSecrets(secretsFile, options.keychain === false ? null : systemKeychain),
+    transport: transport.send,
+    source,
+    pictures,
+    exports: createExports(),
+    // Node cannot tell a metered link, and a failed request shows that there is none.
+    conditions: { network: async () => 'unmetered', watch: () => () => undefined },
+    clock: options.clock ?? systemClock,
+    capacity: { ...CAPACITY, ...options.capacity },
+    async close() {
+      await Promise.all([crypto, transport, source, pictures].map((port) => port.close()));
+      settings.close();
+      secretsFile.close();
+    },
+  };
+}
