@@ -1,0 +1,7 @@
+export interface Question {
+  title: string;
+  message: string;
+  /** Names the action, such as "Delete". */
+  confirmLabel: string;
+  danger?: boolean;
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { overPicture, useColors } from '../../theme';
+import { SettingsRow, type SettingsRowProps } from './SettingsRow';
+
+interface Props extends Pick<
+  SettingsRowProps,
+  'title' | 'icon' | 'description' | 'problem' | 'disabled'
+> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <SettingsRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.borderStrong, true: colors.accent }}
+          thumbColor={overPicture.text}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { accountArea } from '../screens/account/routes';
+import { backupArea } from '../screens/backup/routes';
+import { exportArea } from '../screens/export/routes';
+import { galleryArea } from '../screens/gallery/routes';
+import { settingsArea } from '../screens/settings/routes';
+import { viewerArea } from '../screens/viewer/routes';
+import type { Area } from './types';
+
+/** Every part of the app. Tabs, settings rows and selection actions appear in this order. */
+export const areas: Area[] = [
+  accountArea,
+  exportArea,
+  galleryArea,
+  viewerArea,
+  backupArea,
+  settingsArea,
+];

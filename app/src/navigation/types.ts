@@ -1,0 +1,74 @@
+import type { SessionState } from '@keepsake/core';
+import type { NavigatorScreenParams, PathConfig } from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { IconName } from '../components/Icon';
+
+/* eslint-disable @typescript-eslint/no-empty-object-type, @typescript-eslint/no-namespace --
+   Areas fill these interfaces from their own routes.tsx, and React Navigation reads a global one. */
+export interface TabParams {}
+
+export interface RouteParams {
+  Tabs: NavigatorScreenParams<ParamList<TabParams>> | undefined;
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}
+/* eslint-enable */
+
+/** React Navigation wants a type that can be indexed by any string, which no interface is. */
+export type ParamList<Params> = { [Name in keyof Params]: Params[Name] };
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<
+  ParamList<RouteParams>,
+  Name
+>;
+
+export type StackRoute = {
+  [Name in keyof RouteParams]: {
+    name: Name;
+    component: ComponentType<ScreenProps<Name>>;
+    /** Its address in a browser. Parameters show there, so none may hold a secret. */
+    path: string | Pick<PathConfig<object>, 'path' | 'parse' | 'stringify'>;
+    /** The sessions in which it exists. Signed in or expired, unless given. */
+    when?: SessionState['name'][];
+    options?: NativeStackNavigationOptions;
+  };
+}[keyof RouteParams];
+
+export interface TabRoute {
+  name: keyof TabParams;
+  component: ComponentType;
+  path: string;
+  label(): string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+/** Something to do with the items selected in a grid. */
+export interface SelectionAction {
+  icon: IconName;
+  label(): string;
+  danger?: boolean;
+  /** The selection ends unless it resolves to false. Whatever it throws is shown. */
+  run(itemIds: string[]): Promise<boolean | void>;
+}
+
+export type SettingsSection = 'backup' | 'library' | 'security' | 'account';
+
+/** All that one part of the app adds to the shell. */
+export interface Area {
+  screens?: StackRoute[];
+  tabs?: TabRoute[];
+  /** Components that each draw one `SettingsRow`, by the group that they join. */
+  settingsRows?: Partial<Record<SettingsSection, ComponentType[]>>;
+  selectionActions?: SelectionAction[];
+  /** Drawn below every tab's content, for work under way. It returns null when idle. */
+  Strip?: ComponentType;
+}
