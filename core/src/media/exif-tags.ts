@@ -1,0 +1,144 @@
+import { createReader } from 'exifreader/core';
+import { avif, gif, heic, jpeg, jxl, png, tiff, webp } from 'exifreader/formats';
+import { gps, xmp } from 'exifreader/groups';
+import {
+  DateTimeDigitized,
+  DateTimeOriginal,
+  ImageDescription,
+  ImageLength,
+  ImageWidth,
+  Make,
+  MakerNote,
+  Model,
+  OffsetTime,
+  OffsetTimeDigitized,
+  OffsetTimeOriginal,
+  Orientation,
+  PixelXDimension,
+  PixelYDimension,
+  SubfileType,
+} from 'exifreader/tags/exif';
+import { CaptionAbstract } from 'exifreader/tags/iptc';
+import { contentIdentifierIn } from './apple-maker-note.ts';
+import type { Tags } from './tags.ts';
+import { parseWallClock } from './wall-clock.ts';
+
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+export interface ExifResult {
+  tags: Tags;
+  /** Where the file keeps metadata, as far as these bytes tell. */
+  blocks: ByteRange[];
+  /** False if more metadata may lie past these bytes. */
+  complete: boolean;
+  /** Slow, since it needs an XML parser. For a file that has no date in its EXIF. */
+  readXmp(): Promise<Tags>;
+}
+
+const formats = [jpeg, heic, avif, png, webp, gif, jxl, tiff] as const;
+
+// A reader skips every tag that it was not composed with, which is where the speed comes from.
+const commonReader = createReader({
+  formats,
+  groups: [gps],
+  tags: [
+    DateTimeOriginal,
+    DateTimeDigitized,
+    OffsetTimeOriginal,
+    OffsetTimeDigitized,
+    OffsetTime,
+    Make,
+    Model,
+    Orientation,
+    SubfileType,
+    ImageWidth,
+    ImageLength,
+    PixelXDimension,
+    PixelYDimension,
+    ImageDescription,
+    CaptionAbstract,
+  ],
+});
+
+/** Other makers' notes run to 100 kB, so only Apple's are read. */
+const makerNoteReader = createReader({ formats, tags: [MakerNote] });
+
+/** What cameras write in place of a caption. */
+const NO_CAPTION =
+  /^(.*digital (still )?camera|sony dsc|default|dcim[\\/].*|exif_jpeg.*|samsung|cof|sdr|dav|mde|btf|rpt|rhdr|ptr|oplus_\d+|.*\.(jpe?g|heic))$/i;
+
+function textOf(tag: { value: unknown } | undefined): string | undefined {
+  const text = Array.isArray(tag?.value) ? tag.value[0] : tag?.value;
+  return typeof text === 'string' && text !== '<faulty value>' ? text.trim() : undefined;
+}
+
+function numberOf(tag: { value: unknown } | undefined): number | undefined {
+  return typeof tag?.value === 'number' ? tag.value : undefined;
+}
+
+function dated(time: string | undefined, offset: string | undefined): string | undefined {
+  return time && time + (offset ?? '');
+}
+
+async function liveIdIn(bytes: Uint8Array): Promise<string | undefined> {
+  const tag = (await makerNoteReader.load(bytes)).exif?.MakerNote as { value: unknown } | undefined;
+  const note = tag?.value;
+  return Array.isArray(note) ? contentIdentifierIn(Uint8Array.from(note)) : undefined;
+}
+
+async function xmpTags(bytes: Uint8Array): Promise<Tags> {
+  const { DOMParser, onErrorStopParsing } = await import('@xmldom/xmldom');
+  const domParser = new DOMParser({ onError: onErrorStopParsing });
+  const found = (await createReader({ formats, groups: [xmp], domParser }).load(bytes)).xmp;
+  return {
+    // `CreateDate` is left out: editors set it to the day of the edit.
+    dates: [found?.DateTimeOriginal?.description, found?.DateCreated?.description],
+    caption: found?.description?.description,
+  };
+}
+
+/** Reads a still's tags from its first bytes, or from all of them. Throws on other formats. */
+export async function exifTags(bytes: Uint8Array): Promise<ExifResult> {
+  const found = await commonReader.load(bytes, { expanded: true, includeOffsets: true });
+  const { exif = {}, file, png, riff, gif, metadataRange } = found;
+  const blocks = metadataRange?.blocks ?? [];
+  const description = textOf(exif.ImageDescription);
+  // In a RAW file the first directory describes a preview.
+  const main = numberOf(exif.SubfileType) ? {} : exif;
+  const sizes = [
+    [file?.['Image Width'], file?.['Image Height']],
+    [png?.['Image Width'], png?.['Image Height']],
+    [gif?.['Image Width'], gif?.['Image Height']],
+    [riff?.ImageWidth, riff?.ImageHeight],
+    [main.ImageWidth, main.ImageLength],
+    [exif.PixelXDimension, exif.PixelYDimension],
+  ];
+  const [width, height] = sizes.find(([across]) => numberOf(across)) ?? [];
+  const tags: Tags = {
+    dates: [
+      dated(textOf(exif.DateTimeOriginal), textOf(exif.OffsetTimeOriginal ?? exif.OffsetTime)),
+      dated(textOf(exif.DateTimeDigitized), textOf(exif.OffsetTimeDigitized)),
+    ],
+    lat: found.gps?.Latitude,
+    lng: found.gps?.Longitude,
+    make: textOf(exif.Make),
+    model: textOf(exif.Model),
+    width: numberOf(width),
+    height: numberOf(height),
+    orientation: numberOf(exif.Orientation),
+    caption:
+      found.iptc?.['Caption/Abstract']?.description ??
+      (description && !NO_CAPTION.test(description) ? description : undefined),
+  };
+  if (tags.make === 'Apple') tags.liveId = await liveIdIn(bytes);
+  const mayHaveXmp = !metadataRange || blocks.some(({ type }) => type === 'xmp');
+  const readXmp = async (): Promise<Tags> => (mayHaveXmp ? xmpTags(bytes).catch(() => ({})) : {});
+  return { tags, blocks, complete: metadataRange?.complete ?? false, readXmp };
+}
+
+export function hasDate(tags: Tags): boolean {
+  return tags.dates?.some((text) => parseWallClock(text)) ?? false;
+}
