@@ -26,6 +26,7 @@ export type ServerErrorCode = keyof typeof serverErrors;
 /** Failures that a device finds by itself. */
 export type DeviceErrorCode =
   | 'offline'
+  | 'needs_wifi'
   | 'certificate'
   | 'bad_reply'
   | 'proxy_limit'

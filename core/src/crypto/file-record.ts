@@ -22,6 +22,8 @@ export const fileRecord = z.looseObject({
   preview: z
     .looseObject({
       of: z.string(),
+      /** A damaged preview that this one stands in for. */
+      replaces: z.string().optional(),
       mime: z.string(),
       blurhash: z.string(),
       width: z.number(),
@@ -140,7 +142,7 @@ export function keyedHash(
   const known: Record<string, (string | number)[]> = {
     sidecar: ['sidecar', itemId, record.contentHash, record.modifiedAt],
     edit: ['edit', itemId, record.modifiedAt],
-    preview: ['preview', itemId, record.preview?.of ?? ''],
+    preview: ['preview', itemId, record.preview?.replaces ?? record.preview?.of ?? ''],
   };
   const parts = known[record.role] ?? ['content', record.contentHash];
   return sodium.toBase64(sodium.hash(context('hash', ...parts), keys.hashKey));

@@ -53,6 +53,7 @@ export const librarySchema: Schema = {
       )`,
       `CREATE INDEX files_by_size ON files (size) WHERE role NOT IN ('preview', 'sidecar')`,
       `CREATE TABLE damaged_files (id TEXT PRIMARY KEY, item_id TEXT NOT NULL)`,
+      `CREATE INDEX damaged_files_by_item ON damaged_files (item_id)`,
       `CREATE TABLE entries (
         collection_id TEXT NOT NULL,
         item_id TEXT NOT NULL,
@@ -69,6 +70,8 @@ export const librarySchema: Schema = {
         item_id TEXT NOT NULL,
         PRIMARY KEY (size, content_hash)
       ) WITHOUT ROWID`,
+      // Items that a restored server no longer lists.
+      `CREATE TABLE lost_items (id TEXT PRIMARY KEY) WITHOUT ROWID`,
       `CREATE TABLE unreadable_entries (
         collection_id TEXT NOT NULL,
         item_id TEXT NOT NULL,

@@ -54,12 +54,14 @@ export function partsOf(files: StoredFile[]): ItemParts | null {
   if (!main) return null;
   const motion = (still && video) ?? null;
   const shown = edit ?? main;
+  const previews = files.filter(({ record }) => record.preview?.of === shown.id);
+  const replaced = previews.map(({ record }) => record.preview?.replaces);
   return {
     type: motion ? 'live' : main.record.facts.kind,
     main,
     motion,
     shown,
-    preview: files.find(({ record }) => record.preview?.of === shown.id) ?? null,
+    preview: previews.find(({ id }) => !replaced.includes(id)) ?? null,
   };
 }
 

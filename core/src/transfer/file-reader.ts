@@ -44,7 +44,7 @@ export class FileReader {
     const weight = plainLength(file.record.size, run);
     const reply = await this.requests.add({ fileId: file.id, ...run }, weight);
     if (!(reply instanceof KeepsakeError)) return reply;
-    if (reply.code === 'damaged') await this.library.store.setDamaged(file, true);
+    if (reply.code === 'damaged') await this.library.items.markDamaged(file, true);
     throw reply;
   }
 
@@ -107,7 +107,7 @@ export class FileReader {
   }
 
   private async damaged(file: StoredFile): Promise<never> {
-    await this.library.store.setDamaged(file, true);
+    await this.library.items.markDamaged(file, true);
     throw new KeepsakeError('damaged');
   }
 

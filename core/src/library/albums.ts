@@ -1,0 +1,141 @@
+import { KeepsakeError, MAX_ALBUM_NAME_LENGTH, codeOf, putEntries } from '@keepsake/protocol';
+import { KEY_BYTES } from '../crypto/account-keys.ts';
+import { wrapFileKey } from '../crypto/file-record.ts';
+import { derivedId, randomId } from '../crypto/ids.ts';
+import { inBatches } from '../flow/batches.ts';
+import type { AccountScope } from '../scope.ts';
+import { IN_LIST } from '../store/state.ts';
+import type { Library } from './library.ts';
+import { partsOf, type StoredFile, type StoredItem } from './stored-item.ts';
+
+type Scope = Pick<AccountScope, 'host' | 'keys' | 'api' | 'db'>;
+
+/** The files that others may see. Of an edited item, what was cropped out stays private. */
+export function shareableFiles(item: StoredItem): StoredFile[] {
+  const { main, shown, motion, preview } = partsOf(item.files)!;
+  return [shown, shown === main ? motion : null, preview].filter((file) => file !== null);
+}
+
+/** Makes albums and files items in them. */
+export class Albums {
+  private readonly scope: Scope;
+  private readonly library: Library;
+
+  constructor(scope: Scope, library: Library) {
+    this.scope = scope;
+    this.library = library;
+  }
+
+  async create(name: string, id = randomId(this.scope.host.crypto.sodium)): Promise<string> {
+    const tidy = name.normalize('NFC').trim();
+    if (tidy === '' || [...tidy].length > MAX_ALBUM_NAME_LENGTH)
+      throw new KeepsakeError('invalid_name');
+    await this.library.collections.put({
+      id,
+      ownerId: this.scope.keys.accountId,
+      type: 'album',
+      revision: 1,
+      keys: [this.scope.host.crypto.sodium.random(KEY_BYTES)],
+      details: { name: tidy },
+      members: [],
+      deleted: false,
+    });
+    return id;
+  }
+
+  /**
+   * The album that backup files a device album's items in. Its id follows from the name, so two
+   * devices make the same one, and it stays theirs when renamed. An album that has members is never
+   * taken just for its name, since that would share the items.
+   */
+  async named(deviceName: string): Promise<string> {
+    const { host, keys } = this.scope;
+    const { collections } = this.library;
+    const name = [...deviceName.normalize('NFC').trim()].slice(0, MAX_ALBUM_NAME_LENGTH).join('');
+    const idAt = (n: number): string =>
+      derivedId(host.crypto.sodium, keys.hashKey, 'album', n, name);
+    let generation = 0;
+    while (collections.get(idAt(generation))?.deleted) generation++;
+    const id = idAt(generation);
+    const existing =
+      collections.get(id) ??
+      collections
+        .albums()
+        .find(
+          (album) =>
+            album.details.name === name &&
+            album.ownerId === keys.accountId &&
+            album.members.length === 0,
+        );
+    if (existing) return existing.id;
+    try {
+      return await this.create(name, id);
+    } catch (error) {
+      if (codeOf(error) !== 'conflict') throw error;
+      await this.library.sync();
+      if (!collections.get(id)) throw error;
+      return this.named(deviceName);
+    }
+  }
+
+  /** Adds the account's own items. Returns those that the server does not have. */
+  async add(collectionId: string, itemIds: string[]): Promise<string[]> {
+    const { api, db, host } = this.scope;
+    const { collections, store } = this.library;
+    const missing: string[] = [];
+    await inBatches(itemIds, async (batch) => {
+      const under = collections.key(collectionId);
+      const entries = (await store.items(batch))
+        .filter(({ owned }) => owned)
+        .map((item) => ({
+          itemId: item.id,
+          wraps: shareableFiles(item).map((file) => ({
+            fileId: file.id,
+            wrap: wrapFileKey(host.crypto.sodium, file, collections.fileKey(file), under),
+          })),
+        }));
+      const reply = await api.call(putEntries, {
+        collectionId,
+        keyVersion: under.version,
+        entries,
+      });
+      missing.push(...reply.missing);
+      const rows = entries
+        .filter(({ itemId }) => !reply.missing.includes(itemId))
+        .map(({ itemId, wraps }) => [
+          collectionId,
+          itemId,
+          JSON.stringify(wraps.map(({ fileId }) => fileId)),
+        ]);
+      await db.write([{ sql: 'INSERT OR REPLACE INTO entries VALUES (?, ?, ?)', rows }]);
+      this.library.changed();
+    });
+    return missing;
+  }
+
+  /** Hidden and trashed items too, since they keep their albums. */
+  async itemIds(collectionId: string): Promise<string[]> {
+    const sql = 'SELECT item_id FROM entries WHERE collection_id = ?';
+    return (await this.scope.db.all<{ item_id: string }>(sql, [collectionId])).map(
+      (row) => row.item_id,
+    );
+  }
+
+  /** The albums that hold each item, sorted by name. An item in none is left out. */
+  async ofItems(itemIds: string[]): Promise<Map<string, { id: string; name: string }[]>> {
+    const rows = await this.scope.db.all<{ collection_id: string; item_id: string }>(
+      `SELECT collection_id, item_id FROM entries WHERE item_id ${IN_LIST}`,
+      [JSON.stringify(itemIds)],
+    );
+    const names = new Map(
+      this.library.collections.albums().map(({ id, details }) => [id, details.name]),
+    );
+    const albums = new Map<string, { id: string; name: string }[]>();
+    for (const { collection_id: id, item_id: itemId } of rows) {
+      const name = names.get(id);
+      if (name !== undefined) albums.set(itemId, [...(albums.get(itemId) ?? []), { id, name }]);
+    }
+    for (const list of albums.values()) list.sort((a, b) => (a.name < b.name ? -1 : 1));
+    return albums;
+  }
+}

@@ -1,0 +1,116 @@
+import { KeepsakeError, purgeItems, updateItems, type ItemState } from '@keepsake/protocol';
+import { sealItem, type ItemRecord, type Tombstone } from '../crypto/item-record.ts';
+import { inBatches } from '../flow/batches.ts';
+import type { AccountScope } from '../scope.ts';
+import type { Library } from './library.ts';
+import type { StoredFile, StoredItem } from './stored-item.ts';
+
+const CONFLICT_ROUNDS = 5;
+
+/** Gives an item's next private record. It may be called again, on a newer one, after a conflict. */
+export type RecordChange = (record: ItemRecord, item: StoredItem) => ItemRecord;
+
+function remainsOf({ files }: StoredItem): Tombstone['files'] {
+  return files
+    .filter(({ record }) => record.facts)
+    .map(({ record: { contentHash, size } }) => ({ contentHash, size }));
+}
+
+/** Changes the account's own items on the server, and then here. */
+export class ItemChanges {
+  private readonly scope: Pick<AccountScope, 'host' | 'keys' | 'api'>;
+  private readonly library: Library;
+
+  constructor(scope: Pick<AccountScope, 'host' | 'keys' | 'api'>, library: Library) {
+    this.scope = scope;
+    this.library = library;
+  }
+
+  seal(item: StoredItem): ItemState {
+    return sealItem(
+      this.scope.host.crypto.sodium,
+      this.scope.keys,
+      item,
+      item.record,
+      remainsOf(item),
+    );
+  }
+
+  /** Where another device wrote first, applies `change` again to what that device wrote. */
+  async update(ids: string[], change: RecordChange): Promise<void> {
+    let open = [...new Set(ids)];
+    for (let round = 0; open.length > 0; round++) {
+      if (round === CONFLICT_ROUNDS) throw new KeepsakeError('conflict');
+      if (round > 0) await this.library.sync();
+      const conflicts: string[] = [];
+      await inBatches(
+        open,
+        async (batch) => void conflicts.push(...(await this.write(batch, change))),
+      );
+      open = conflicts;
+    }
+  }
+
+  trash(ids: string[]): Promise<void> {
+    const now = this.scope.host.clock.now();
+    return this.update(ids, (record) => ({ ...record, trashedAt: record.trashedAt ?? now }));
+  }
+
+  restore(ids: string[]): Promise<void> {
+    return this.update(ids, ({ trashedAt: _trashedAt, ...record }) => record);
+  }
+
+  /** An item that another device has meanwhile restored is kept. */
+  async purge(ids: string[]): Promise<void> {
+    await inBatches(ids, async (batch) => {
+      const { store } = this.library;
+      const trashed = (await store.items(batch)).filter(
+        ({ owned, record }) => owned && record.trashedAt !== undefined,
+      );
+      const items = trashed.map(({ id, revision }) => ({ id, revision }));
+      const { missing } = await this.scope.api.call(purgeItems, { items });
+      // The server has no tombstone to send back for an item that it has lost.
+      const lost = await store.lostAmong(missing);
+      const purged = trashed
+        .filter(({ id }) => lost.has(id))
+        .map((item) => ({ ...item, tombstone: { files: remainsOf(item), assetTokens: [] } }));
+      await store.save([], purged);
+    });
+    await this.library.sync();
+  }
+
+  /** Notes here, and for the account's other devices, whether a file needs sending again. */
+  async markDamaged(file: StoredFile, damaged: boolean): Promise<void> {
+    const change: RecordChange = ({ damagedFiles = [], ...record }) => {
+      if (damaged && damagedFiles.includes(file.id)) return { ...record, damagedFiles };
+      const next = damaged
+        ? [...damagedFiles, file.id]
+        : damagedFiles.filter((id) => id !== file.id);
+      return next.length > 0 ? { ...record, damagedFiles: next } : record;
+    };
+    // Telling the others is a courtesy: the caller's own result must not depend on it.
+    await this.update([file.itemId], change).catch(() => undefined);
+    await this.library.store.setDamaged(file, damaged);
+  }
+
+  private async write(ids: string[], change: RecordChange): Promise<string[]> {
+    const changed = (await this.library.store.items(ids)).flatMap((item) => {
+      const record = item.owned && item.revision > 0 ? change(item.record, item) : item.record;
+      const isSame = JSON.stringify(record) === JSON.stringify(item.record);
+      return isSame ? [] : [{ ...item, record, revision: item.revision + 1 }];
+    });
+    if (changed.length === 0) return [];
+    const { conflicts, missing } = await this.scope.api.call(updateItems, {
+      items: changed.map((item) => ({
+        id: item.id,
+        replaces: item.revision - 1,
+        ...this.seal(item),
+      })),
+    });
+    // An item that a restored server lacks still changes here, so that the user can delete it.
+    const lost = await this.library.store.lostAmong(missing);
+    const refused = new Set([...conflicts, ...missing.filter((id) => !lost.has(id))]);
+    await this.library.store.save(changed.filter(({ id }) => !refused.has(id)));
+    return conflicts;
+  }
+}

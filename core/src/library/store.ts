@@ -1,0 +1,128 @@
+import { Mutex } from 'async-mutex';
+import type { Database, Write } from '../ports/database.ts';
+import { IN_LIST } from '../store/state.ts';
+import {
+  FILE_COLUMNS,
+  fileFromRow,
+  itemFromRow,
+  itemWrites,
+  purgeWrites,
+  type FileRow,
+  type ItemRow,
+  type PurgedItem,
+} from './item-rows.ts';
+import { partsOf, type Place, type StoredFile, type StoredItem } from './stored-item.ts';
+
+/** News of an item. `files` may be only some of its files, and revision 0 says nothing of its record. */
+export type ItemNews = StoredItem;
+
+/** The items and files that this device knows the server to hold. */
+export class LibraryStore {
+  private readonly db: Database;
+  private readonly onChange: () => void;
+  private readonly writing = new Mutex();
+
+  constructor(db: Database, onChange: () => void) {
+    this.db = db;
+    this.onChange = onChange;
+  }
+
+  /** In the order asked, leaving out ids that name nothing. */
+  async items(ids: string[]): Promise<StoredItem[]> {
+    const found = await this.byId(ids);
+    return ids.flatMap((id) => found.get(id) ?? []);
+  }
+
+  async item(id: string): Promise<StoredItem | null> {
+    return (await this.byId([id])).get(id) ?? null;
+  }
+
+  /** Every item of the account's own in these places, a page at a time. */
+  async *pages(places: Place[], size = 500): AsyncGenerator<StoredItem[]> {
+    for (let after = ''; ;) {
+      const rows = await this.db.all<{ id: string }>(
+        `SELECT id FROM items WHERE id > ? AND +owned = 1 AND +place ${IN_LIST} ORDER BY id LIMIT ?`,
+        [after, JSON.stringify(places), size],
+      );
+      if (rows.length === 0) return;
+      after = rows.at(-1)!.id;
+      yield await this.items(rows.map(({ id }) => id));
+    }
+  }
+
+  /**
+   * Merges news into what is known, in one transaction with `also`. An item never loses a file and
+   * never goes back to an older revision, whatever the server says.
+   */
+  save(news: ItemNews[], purged: PurgedItem[] = [], also: Write[] = []): Promise<void> {
+    return this.writing.runExclusive(async () => {
+      const ids = [...news, ...purged].map(({ id }) => id);
+      const [known, gone] = await Promise.all([this.byId(ids), this.among('purged_items', ids)]);
+      const changed = new Map<string, StoredItem>();
+      const revised = new Map<string, StoredItem>();
+      const newFiles: StoredFile[] = [];
+      for (const item of news) {
+        const before = changed.get(item.id) ?? known.get(item.id);
+        const isNewer = !before || item.revision > before.revision;
+        const added = item.files.filter(
+          ({ digest }) => !before?.files.some((file) => file.digest === digest),
+        );
+        const kept = before?.files.filter(({ id }) => !added.some((file) => file.id === id)) ?? [];
+        const merged = { ...(isNewer ? item : before), files: [...kept, ...added] };
+        if (gone.has(item.id) || (!isNewer && added.length === 0) || !partsOf(merged.files))
+          continue;
+        changed.set(item.id, merged);
+        if (isNewer) revised.set(item.id, merged);
+        newFiles.push(...added);
+      }
+      const current = purged.filter(
+        ({ id, revision }) => revision >= (known.get(id)?.revision ?? 0),
+      );
+      await this.db.write(
+        [
+          ...itemWrites([...changed.values()], newFiles, [...revised.values()]),
+          ...purgeWrites(current),
+          ...also,
+        ].filter(({ rows }) => rows.length > 0),
+      );
+      if (changed.size > 0 || current.length > 0) this.onChange();
+    });
+  }
+
+  async setDamaged(file: StoredFile, damaged: boolean): Promise<void> {
+    const sql = damaged
+      ? 'INSERT OR REPLACE INTO damaged_files VALUES (?, ?)'
+      : 'DELETE FROM damaged_files WHERE id = ? AND item_id = ?';
+    await this.db.write([{ sql, rows: [[file.id, file.itemId]] }]);
+  }
+
+  async damagedFileIds(itemId: string): Promise<string[]> {
+    const sql = 'SELECT id FROM damaged_files WHERE item_id = ?';
+    return (await this.db.all<{ id: string }>(sql, [itemId])).map(({ id }) => id);
+  }
+
+  /** Those of the items that a restored server no longer has. */
+  lostAmong(ids: string[]): Promise<Set<string>> {
+    return this.among('lost_items', ids);
+  }
+
+  private async among(table: 'purged_items' | 'lost_items', ids: string[]): Promise<Set<string>> {
+    const sql = `SELECT id FROM ${table} WHERE id ${IN_LIST}`;
+    const rows = await this.db.all<{ id: string }>(sql, [JSON.stringify(ids)]);
+    return new Set(rows.map(({ id }) => id));
+  }
+
+  private async byId(ids: string[]): Promise<Map<string, StoredItem>> {
+    const list = [JSON.stringify(ids)];
+    const [itemRows, fileRows] = await Promise.all([
+      this.db.all<ItemRow>(
+        `SELECT id, owned, revision, record FROM items WHERE id ${IN_LIST}`,
+        list,
+      ),
+      this.db.all<FileRow>(`SELECT ${FILE_COLUMNS} FROM files WHERE item_id ${IN_LIST}`, list),
+    ]);
+    const items = new Map(itemRows.map((row) => [row.id, itemFromRow(row)]));
+    for (const row of fileRows) items.get(row.item_id)?.files.push(fileFromRow(row));
+    return items;
+  }
+}

@@ -1,0 +1,61 @@
+import type { Database, SqlValue } from '../ports/database.ts';
+import type { DayCount, Tile, TileWindow, View } from './api.ts';
+
+interface Selection {
+  /** A FROM clause with its WHERE, to which conditions can be added. */
+  from: string;
+  values: SqlValue[];
+}
+
+function select(view: View): Selection {
+  switch (view.name) {
+    case 'album':
+      return {
+        from: `entries CROSS JOIN items ON id = item_id WHERE collection_id = ? AND place = 'gallery'`,
+        values: [view.albumId],
+      };
+    case 'favourites':
+      return { from: `items WHERE place = 'gallery' AND owned = 1 AND favourite = 1`, values: [] };
+    default:
+      return { from: 'items WHERE place = ? AND owned = 1', values: [view.name] };
+  }
+}
+
+export async function viewDays(db: Database, view: View): Promise<DayCount[]> {
+  const { from, values } = select(view);
+  const perDay = (source: string): string =>
+    `SELECT substr(taken_local, 1, 10) AS day, count(*) AS count FROM ${source} GROUP BY 1`;
+  const waiting = view.name === 'gallery' ? `UNION ALL ${perDay('waiting_assets')}` : '';
+  return db.all<DayCount>(
+    `SELECT day, sum(count) AS count FROM (${perDay(from)} ${waiting}) GROUP BY day ORDER BY day DESC`,
+    values,
+  );
+}
+
+type TileRow = Omit<Tile, 'favourite' | 'waiting'> & { favourite: number; waiting: number };
+
+export async function viewTiles(db: Database, view: View, window: TileWindow): Promise<Tile[]> {
+  const { from, values } = select(view);
+  const dayEnd = `${window.day}U`;
+  const waiting = `UNION ALL SELECT id, kind, name, taken_local, NULL, NULL, NULL, 0, NULL, 1, local_uri
+    FROM waiting_assets WHERE taken_local < ?`;
+  const withWaiting = view.name === 'gallery';
+  const rows = await db.all<TileRow>(
+    `SELECT id, type, name, taken_local AS takenLocal, duration AS durationSeconds,
+      preview_id AS previewId, blurhash, favourite, trashed_at AS trashedAt, 0 AS waiting, NULL AS localUri
+    FROM ${from} AND taken_local < ? ${withWaiting ? waiting : ''}
+    ORDER BY takenLocal DESC, id DESC LIMIT ? OFFSET ?`,
+    [...values, dayEnd, ...(withWaiting ? [dayEnd] : []), window.limit, window.offset],
+  );
+  return rows.map((row) => ({
+    ...row,
+    favourite: row.favourite === 1,
+    waiting: row.waiting === 1,
+  }));
+}
+
+export async function viewIds(db: Database, view: View): Promise<string[]> {
+  const { from, values } = select(view);
+  const sql = `SELECT id FROM ${from} ORDER BY taken_local DESC, id DESC`;
+  return (await db.all<{ id: string }>(sql, values)).map(({ id }) => id);
+}

@@ -1,0 +1,133 @@
+import { codeOf, syncState, type Entry, type OutputOf } from '@keepsake/protocol';
+import type { Library } from '../library/library.ts';
+import type { Write } from '../ports/database.ts';
+import type { AccountScope } from '../scope.ts';
+import { readState, stateWrite } from '../store/state.ts';
+import { changePages } from './changes.ts';
+import { openEntries } from './entries.ts';
+import { knownEntryCount, resendWhatServerLacks } from './restored-server.ts';
+
+export type ServerState = OutputOf<typeof syncState>;
+
+interface Cursor {
+  id: string;
+  synced_to: number;
+  backfill_before: number | null;
+}
+
+async function apply(
+  scope: AccountScope,
+  library: Library,
+  collectionId: string,
+  entries: Entry[],
+  cursor: Write[],
+): Promise<void> {
+  const opener = {
+    sodium: scope.host.crypto.sodium,
+    keys: scope.keys,
+    collections: library.collections,
+  };
+  const { news, purged, writes } = openEntries(opener, collectionId, entries);
+  await library.store.save(news, purged, [...writes, ...cursor]);
+  library.changed();
+}
+
+/** Brings one collection up to date. A new device starts from the newest changes and works back. */
+async function pull(
+  scope: AccountScope,
+  library: Library,
+  cursor: Cursor,
+  changedAt: number,
+): Promise<void> {
+  const collectionId = cursor.id;
+  const isNew = cursor.synced_to === 0 && changedAt > 0;
+  const since = isNew ? changedAt : cursor.synced_to;
+  const before = isNew ? changedAt + 1 : cursor.backfill_before;
+  const moveTo = (syncedTo: number, backfillBefore: number | null): Write[] => [
+    {
+      sql: 'UPDATE collections SET synced_to = ?, backfill_before = ? WHERE id = ?',
+      rows: [[syncedTo, backfillBefore, collectionId]],
+    },
+  ];
+
+  if (before !== null) {
+    for await (const page of changePages(scope.api, { collectionId, since: 0, before })) {
+      await apply(scope, library, collectionId, page, moveTo(since, page.at(-1)!.changedAt));
+    }
+    await scope.db.write(moveTo(since, null));
+  } else if (changedAt <= since) {
+    return;
+  }
+  // Also after working back, since an entry that changed meanwhile has moved ahead.
+  let reached = since;
+  for await (const page of changePages(scope.api, { collectionId, since })) {
+    reached = page.at(-1)!.changedAt;
+    await apply(scope, library, collectionId, page, moveTo(reached, null));
+  }
+  if (reached < changedAt) await scope.db.write(moveTo(changedAt, null));
+}
+
+async function createLibrary({ keys }: AccountScope, library: Library): Promise<void> {
+  try {
+    await library.collections.put({
+      id: keys.libraryId,
+      ownerId: keys.accountId,
+      type: 'library',
+      revision: 1,
+      keys: [keys.libraryKey],
+      details: { name: '' },
+      members: [],
+      deleted: false,
+    });
+  } catch (error) {
+    // Another of the account's devices was first.
+    if (codeOf(error) !== 'conflict') throw error;
+  }
+}
+
+function readCursors({ db }: AccountScope): Promise<Cursor[]> {
+  return db.all<Cursor>('SELECT id, synced_to, backfill_before FROM collections');
+}
+
+/** One round of sync. Call it through `Library.sync`, which runs one at a time. */
+export async function syncOnce(scope: AccountScope, library: Library): Promise<void> {
+  const { api, db, keys, host } = scope;
+  // Counted first, so that an upload which lands meanwhile cannot look like a loss.
+  const knownEntries = await knownEntryCount(db);
+  let state = await api.call(syncState, {});
+  if (!state.collections.some(({ id }) => id === keys.libraryId)) {
+    await createLibrary(scope, library);
+    state = await api.call(syncState, {});
+  }
+  const listed = new Map(state.collections.map((collection) => [collection.id, collection]));
+  for (const collection of listed.values())
+    await library.collections.accept(collection.id, collection);
+  library.setUsage(state.usage);
+
+  const epoch = await readState<string>(db, 'epoch');
+  const wasRestored =
+    (epoch !== null && epoch !== state.epoch) ||
+    knownEntries > (listed.get(keys.libraryId)?.entryCount ?? 0) ||
+    (await readCursors(scope)).some(
+      ({ id, synced_to }) => synced_to > (listed.get(id)?.changedAt ?? Infinity),
+    );
+  if (wasRestored) {
+    await resendWhatServerLacks(scope, library, state, (collectionId, page) =>
+      apply(scope, library, collectionId, page, []),
+    );
+  }
+
+  const cursors = await readCursors(scope);
+  const libraryFirst = (cursor: Cursor): number => Number(cursor.id !== keys.libraryId);
+  for (const cursor of cursors.sort((a, b) => libraryFirst(a) - libraryFirst(b))) {
+    const collection = listed.get(cursor.id);
+    if (!collection || library.collections.get(cursor.id)?.deleted) continue;
+    await pull(scope, library, cursor, collection.changedAt);
+  }
+  await db.write([
+    stateWrite('epoch', state.epoch),
+    stateWrite('usage', library.usage),
+    stateWrite('syncedAt', host.clock.now()),
+  ]);
+  if (epoch === null) library.changed();
+}

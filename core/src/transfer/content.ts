@@ -1,0 +1,27 @@
+import type { UploadEnd, UploadResult, UploadStart } from '@keepsake/protocol';
+import { KeepsakeError } from '@keepsake/protocol';
+
+/** The id and key under which a file's chunks are sealed, and what the server is asked to start. */
+export interface UploadPlan {
+  uploadId: string;
+  fileId: string;
+  key: Uint8Array;
+  create: Omit<UploadStart, 'id'>;
+}
+
+/** A file's content, sealed and perhaps already sent, that is not yet a file of the library. */
+export interface SealedContent {
+  fileId: string;
+  key: Uint8Array;
+  size: number;
+  contentHash: string;
+  /** Sends what is left, with the last step. */
+  complete(end: Omit<UploadEnd, 'id'>): Promise<Accepted>;
+}
+
+export type Accepted = Exclude<UploadResult, { state: 'refused' }>;
+
+export function accepted(result: UploadResult): Accepted {
+  if (result.state === 'refused') throw new KeepsakeError(result.error);
+  return result;
+}
