@@ -1,0 +1,44 @@
+import type { Events } from '../events.ts';
+import type { Host } from '../ports/host.ts';
+import type { Sessions } from '../session.ts';
+import type { AccountApi } from './api.ts';
+import { FreshProof } from './fresh-proof.ts';
+import { createLogIn } from './log-in.ts';
+import { isPassword } from './password-check.ts';
+import { PendingChallenge } from './second-factor.ts';
+import { createSecurity } from './security.ts';
+import { ServerChoice } from './server-choice.ts';
+import { createSignUp } from './sign-up.ts';
+import { createTwoFactor } from './two-factor.ts';
+
+interface AccountParts {
+  host: Host;
+  sessions: Sessions;
+  events: Events;
+}
+
+export function createAccount({ host, sessions }: AccountParts): AccountApi {
+  const servers = new ServerChoice(host, sessions);
+  const pending = new PendingChallenge();
+  const proof = new FreshProof(host, sessions, pending);
+
+  return {
+    ...createSignUp({ host, sessions, servers }),
+    ...createLogIn({ host, sessions, servers }, pending),
+    ...createSecurity(host, sessions, proof),
+    ...createTwoFactor(host.crypto.sodium, sessions, proof),
+
+    async session() {
+      if (!sessions.current) return { name: 'signed_out', serverUrl: await servers.url() };
+      const { serverUrl, email, token } = sessions.current.credentials;
+      return { name: token ? 'signed_in' : 'expired', serverUrl, email };
+    },
+    chooseServer: (url) => servers.choose(url),
+    server: async () =>
+      servers.ping(sessions.current?.credentials.serverUrl ?? (await servers.require())),
+    giveSecondFactor: (factor) => pending.answer(factor),
+    prove: (known) => proof.give(known),
+    verifyPassword: async (password) =>
+      isPassword(host, sessions.require().credentials.accountId, password),
+  };
+}

@@ -1,0 +1,59 @@
+import { KeepsakeError, codeOf, ping } from '@keepsake/protocol';
+import type { Host } from '../ports/host.ts';
+import { ServerApi } from '../server-api.ts';
+import type { Sessions } from '../session.ts';
+import type { ServerInfo } from './api.ts';
+import { normalizeServerUrl } from './server-url.ts';
+
+const SETTING = 'serverUrl';
+
+/** Which server the next sign-up or log-in goes to. */
+export class ServerChoice {
+  private readonly host: Host;
+  private readonly sessions: Sessions;
+
+  constructor(host: Host, sessions: Sessions) {
+    this.host = host;
+    this.sessions = sessions;
+  }
+
+  async url(): Promise<string | null> {
+    return (
+      (await this.host.settings.get(SETTING)) ??
+      this.sessions.current?.credentials.serverUrl ??
+      this.host.defaultServerUrl
+    );
+  }
+
+  async require(): Promise<string> {
+    const url = await this.url();
+    if (!url) throw new KeepsakeError('no_server');
+    return url;
+  }
+
+  async choose(typed: string | null): Promise<ServerInfo> {
+    const { settings, defaultServerUrl, allowPrivateHttp } = this.host;
+    if (typed === null) {
+      if (!defaultServerUrl) throw new KeepsakeError('no_server');
+      await settings.remove(SETTING);
+      return this.ping(defaultServerUrl);
+    }
+    const info = await this.ping(normalizeServerUrl(typed, allowPrivateHttp));
+    await settings.set(SETTING, info.url);
+    return info;
+  }
+
+  connect(serverUrl: string, token: string | null = null): ServerApi {
+    return new ServerApi({ transport: this.host.transport, serverUrl, token: () => token });
+  }
+
+  async ping(url: string): Promise<ServerInfo> {
+    try {
+      const { signUp, supportEmail, canPurchase } = await this.connect(url).call(ping, {});
+      return { url, signUp, supportEmail, canPurchase };
+    } catch (cause) {
+      if (codeOf(cause) !== 'bad_reply' && codeOf(cause) !== 'not_found') throw cause;
+      throw new KeepsakeError('not_a_keepsake_server', {}, { cause });
+    }
+  }
+}
