@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="keepsake-host" content="browser" />
+    <meta name="keepsake-workers" content="%WORKERS%" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #faf8f5;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1e1e22;
+          color: #e8e6e3;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Keepsake encrypts your photos in this browser, so it needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

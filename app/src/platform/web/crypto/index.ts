@@ -1,0 +1,48 @@
+import type { CryptoPort, RunJob } from '@keepsake/core/crypto/port';
+import { WorkerLink, transfer } from '../rpc';
+import type { CryptoTasks } from './crypto.worker';
+import { loadSodium, sha256 } from './sodium';
+
+const MAX_WORKERS = 4;
+
+/** Bytes that can move to a worker. Sending a view would copy the whole buffer behind it. */
+function movable(bytes: Uint8Array): Uint8Array {
+  return bytes.byteLength === bytes.buffer.byteLength ? bytes : bytes.slice();
+}
+
+function movedJob(job: RunJob): RunJob {
+  const bytes = movable(job.bytes);
+  return transfer({ ...job, key: job.key.slice(), bytes }, [bytes.buffer]);
+}
+
+/** libsodium in WebAssembly, with file content on workers that start as the work demands. */
+export async function createCrypto(): Promise<CryptoPort> {
+  const most = Math.min(MAX_WORKERS, Math.max(2, navigator.hardwareConcurrency - 1));
+  let pool: WorkerLink<CryptoTasks>[] = [];
+
+  function leastBusy(): WorkerLink<CryptoTasks> {
+    pool = pool.filter((worker) => !worker.stopped).sort((a, b) => a.load - b.load);
+    if (pool[0]?.load !== 0 && pool.length < most) pool.unshift(new WorkerLink('crypto'));
+    return pool[0]!;
+  }
+
+  return {
+    sodium: await loadSodium(),
+    sha256,
+    async stretchPassword(password, salt, cost) {
+      // WebAssembly memory never shrinks, so Argon2id's 256 MiB go with a worker of their own.
+      const worker = new WorkerLink<CryptoTasks>('crypto');
+      try {
+        return await worker.call((tasks) => tasks.stretch(password, salt, cost));
+      } finally {
+        worker.stop();
+      }
+    },
+    digestRun(given) {
+      const bytes = movable(given);
+      return leastBusy().call((tasks) => tasks.digest(transfer(bytes, [bytes.buffer])));
+    },
+    sealRun: (job) => leastBusy().call((tasks) => tasks.seal(movedJob(job))),
+    openRun: (job) => leastBusy().call((tasks) => tasks.open(movedJob(job))),
+  };
+}

@@ -1,0 +1,128 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button, ErrorBox, SettingsRow, Sheet, Text, TextField } from '../../../components';
+import { radius, space, themed } from '../../../theme';
+import { usePathQuestion, type PathQuestion } from './choice';
+import { desktopEngine } from './connection';
+
+export function PathChooser(): ReactElement | null {
+  const question = usePathQuestion();
+  return question && <Chooser {...question} />;
+}
+
+function Chooser({ kind, answer }: PathQuestion): ReactElement {
+  const { t } = useTranslation('web');
+  const styles = useStyles();
+  const [path, setPath] = useState<string | null>(null);
+  const [typed, setTyped] = useState<string | null>(null);
+  const [newName, setNewName] = useState<string | null>(null);
+
+  const list = async (at: string | null) => (await desktopEngine()).desktop.list(at);
+  const listing = useQuery({
+    queryKey: ['desktop-listing', path],
+    queryFn: () => list(path),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    retry: false,
+  });
+  const shown = listing.data;
+  const place = typed ?? (listing.isPlaceholderData ? path : shown?.path) ?? path ?? '';
+
+  function go(to: string): void {
+    setPath(to);
+    setTyped(null);
+    setNewName(null);
+    choose.reset();
+    make.reset();
+  }
+  // Listing it again checks a path that was typed and never opened.
+  const choose = useMutation({
+    mutationFn: () => list(place),
+    onSuccess: (folder) => answer({ id: folder.path, name: folder.name }),
+  });
+  const make = useMutation({
+    mutationFn: async () => (await desktopEngine()).desktop.makeFolder(place, newName ?? ''),
+    onSuccess: (folder) => go(folder.path),
+  });
+  const error = make.error ?? choose.error ?? listing.error;
+
+  return (
+    <Sheet visible title={t(`chooser.${kind}`)} onClose={() => answer(null)}>
+      <TextField
+        label={t('chooser.path')}
+        value={place}
+        onChangeText={setTyped}
+        onSubmitEditing={() => go(place)}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <View style={styles.wrap}>
+        {shown?.places.map((one) => (
+          <Button key={one.path} kind="link" label={one.name} onPress={() => go(one.path)} />
+        ))}
+      </View>
+      <ScrollView style={styles.list}>
+        {!!shown?.parent && (
+          <SettingsRow icon="arrow-up" title={t('chooser.up')} onPress={() => go(shown.parent!)} />
+        )}
+        {shown?.folders.map(({ path, name }) => (
+          <SettingsRow key={path} icon="folder-outline" title={name} onPress={() => go(path)} />
+        ))}
+        {kind === 'file' &&
+          shown?.files.map(({ path, name }) => (
+            <SettingsRow
+              key={path}
+              icon="image-outline"
+              title={name}
+              onPress={() => answer({ id: path, name })}
+            />
+          ))}
+      </ScrollView>
+      {shown && (
+        <Text variant="footnote" tone="secondary">
+          {shown.cut ? t('chooser.cut') : t('chooser.holds', { count: shown.files.length })}
+        </Text>
+      )}
+      {newName !== null && (
+        <TextField
+          autoFocus
+          label={t('chooser.newName')}
+          value={newName}
+          onChangeText={setNewName}
+          onSubmitEditing={() => make.mutate()}
+        />
+      )}
+      {!!error && <ErrorBox error={error} />}
+      {kind === 'folder' && (
+        <View style={styles.wrap}>
+          <Button
+            kind="secondary"
+            label={t(newName === null ? 'chooser.newFolder' : 'chooser.create')}
+            onPress={() => (newName === null ? setNewName('') : make.mutate())}
+            busy={make.isPending}
+          />
+          <Button
+            label={t('chooser.choose')}
+            onPress={() => choose.mutate()}
+            busy={choose.isPending}
+            style={styles.main}
+          />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  list: {
+    height: 230,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.lg,
+    backgroundColor: colors.card,
+  },
+  main: { flexGrow: 1 },
+}));

@@ -1,0 +1,69 @@
+import { KeepsakeError, type Engine } from '@keepsake/core';
+import {
+  ENTER_PATH,
+  SOCKET_PATH,
+  wireFormat,
+  type DesktopCalls,
+  type WindowCalls,
+} from '@keepsake/core/desktop-window';
+import { Events } from '@keepsake/core/events';
+import { remoteClient } from '@keepsake/core/remote';
+import { createBirpc } from 'birpc';
+import { create } from 'zustand';
+
+const TOKEN_NAME = 'keepsake.desktop-token';
+
+/** True in the window of `keepsake desktop`, where the engine runs in that process. */
+export const isDesktopWindow =
+  document.querySelector<HTMLMetaElement>('meta[name=keepsake-host]')?.content === 'desktop';
+
+/** True once the desktop process has gone, or has refused this window. */
+export const useDesktopGone = create<boolean>(() => false);
+
+export interface DesktopEngine extends Engine {
+  desktop: DesktopCalls;
+}
+
+/** The ticket works once, so the token that it buys is kept for reloads of this window. */
+async function launchToken(): Promise<string> {
+  const ticket = location.hash.slice(1);
+  if (ticket) {
+    history.replaceState(null, '', location.pathname);
+    const reply = await fetch(ENTER_PATH, { method: 'POST', body: ticket });
+    if (reply.ok) sessionStorage.setItem(TOKEN_NAME, await reply.text());
+  }
+  return sessionStorage.getItem(TOKEN_NAME) ?? '';
+}
+
+async function start(): Promise<DesktopEngine> {
+  const events = new Events();
+  const socket = new WebSocket(`ws://${location.host}${SOCKET_PATH}?token=${await launchToken()}`);
+  const desktop = createBirpc<DesktopCalls, WindowCalls>(
+    { announce: ({ topic, payload }) => events.emit(topic, payload) },
+    {
+      ...wireFormat,
+      post: (message: string) => socket.send(message),
+      on: (receive) => socket.addEventListener('message', ({ data }) => receive(data)),
+    },
+  );
+  await new Promise((resolve, reject) => {
+    socket.onopen = resolve;
+    socket.onclose = () => {
+      useDesktopGone.setState(true, true);
+      desktop.$close(new KeepsakeError('cancelled'));
+      reject(new KeepsakeError('cancelled'));
+    };
+  });
+  return {
+    desktop,
+    client: remoteClient((...call) => desktop.call(...call)),
+    subscribe: (listener) => events.subscribe(listener),
+    close: async () => socket.close(),
+  };
+}
+
+let running: Promise<DesktopEngine> | undefined;
+
+export function desktopEngine(): Promise<DesktopEngine> {
+  return (running ??= start());
+}

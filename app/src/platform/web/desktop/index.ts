@@ -1,0 +1,2 @@
+export { chooseDesktopFile, chooseDesktopFolder } from './choice';
+export { desktopEngine, isDesktopWindow, useDesktopGone } from './connection';

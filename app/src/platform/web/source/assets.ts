@@ -1,0 +1,50 @@
+import { KeepsakeError } from '@keepsake/core';
+import type { SourceFile } from '@keepsake/core/ports/source';
+
+/** The original first, then its sidecars. */
+export function versionOf(files: File[]): string {
+  return files.map((file) => `${file.size}-${file.lastModified}`).join('+');
+}
+
+export function pathOf(folder: string, name: string): string {
+  return folder ? `${folder}/${name}` : name;
+}
+
+/**
+ * A `File` is a snapshot that the browser refuses to read once the file has changed. A folder can
+ * give a new one and a picker cannot, so each says what that refusal means with `whenStale`.
+ */
+export function sourceError(
+  cause: unknown,
+  whenStale: 'source_changed' | 'source_unreadable',
+): KeepsakeError {
+  if (cause instanceof KeepsakeError) return cause;
+  const codes = {
+    NotFoundError: 'source_missing',
+    TypeMismatchError: 'source_missing',
+    NotReadableError: whenStale,
+    NotAllowedError: 'source_unavailable',
+  } as const;
+  const code = codes[(cause as DOMException).name as keyof typeof codes];
+  return new KeepsakeError(code ?? 'source_unreadable', {}, { cause });
+}
+
+export function sourceFiles(
+  files: File[],
+  explain: (cause: unknown) => Promise<KeepsakeError> | KeepsakeError,
+): SourceFile[] {
+  return files.map((file, index) => ({
+    role: index === 0 ? 'original' : 'sidecar',
+    name: file.name,
+    size: file.size,
+    modifiedAt: file.lastModified,
+    async read(offset, length) {
+      const bytes = await file
+        .slice(offset, offset + length)
+        .arrayBuffer()
+        .catch(async (cause: unknown) => Promise.reject(await explain(cause)));
+      if (bytes.byteLength !== length) throw new KeepsakeError('source_changed');
+      return new Uint8Array(bytes);
+    },
+  }));
+}

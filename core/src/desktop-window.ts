@@ -1,0 +1,50 @@
+import { parse, stringify } from 'devalue';
+import type { ClientEvent } from './events.ts';
+import { fromFailure, toFailure, type ClientCall } from './remote.ts';
+
+/** Trades a window's one-time ticket for the launch's token. */
+export const ENTER_PATH = '/desktop/enter';
+export const SOCKET_PATH = '/desktop/socket';
+
+export interface NamedPath {
+  path: string;
+  name: string;
+}
+
+export interface DirectoryListing extends NamedPath {
+  parent: string | null;
+  folders: NamedPath[];
+  /** Photos and videos. */
+  files: NamedPath[];
+  /** The home folder, its usual picture folders, and drives. */
+  places: NamedPath[];
+  /** There are more entries than a listing holds. */
+  cut: boolean;
+}
+
+/** Where the app can add itself on this computer. */
+export type Shortcut = 'launcher' | 'startUp';
+
+/** What the desktop process does for its window. */
+export interface DesktopCalls {
+  call: ClientCall;
+  /** Null lists the home folder. */
+  list(path: string | null): Promise<DirectoryListing>;
+  makeFolder(parent: string, name: string): Promise<NamedPath>;
+  shortcuts(): Promise<Record<Shortcut, boolean>>;
+  setShortcut(shortcut: Shortcut, present: boolean): Promise<void>;
+  quit(): Promise<void>;
+}
+
+export interface WindowCalls {
+  announce(event: ClientEvent): void;
+}
+
+/** The options that both ends give to birpc. Bytes survive, and so does an error's code. */
+export const wireFormat = {
+  serialize: (message: unknown): string =>
+    stringify(message, { Failure: (value) => value instanceof Error && toFailure(value) }),
+  deserialize: (text: unknown): unknown => parse(String(text), { Failure: fromFailure }),
+  // A call lasts as long as the backup that it starts.
+  timeout: -1,
+};
