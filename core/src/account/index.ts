@@ -17,7 +17,7 @@ interface AccountParts {
   events: Events;
 }
 
-export function createAccount({ host, sessions }: AccountParts): AccountApi {
+export function createAccount({ host, sessions, events }: AccountParts): AccountApi {
   const servers = new ServerChoice(host, sessions);
   const pending = new PendingChallenge();
   const proof = new FreshProof(host, sessions, pending);
@@ -33,7 +33,11 @@ export function createAccount({ host, sessions }: AccountParts): AccountApi {
       const { serverUrl, email, token } = sessions.current.credentials;
       return { name: token ? 'signed_in' : 'expired', serverUrl, email };
     },
-    chooseServer: (url) => servers.choose(url),
+    async chooseServer(url) {
+      const info = await servers.choose(url);
+      events.emit('session', null);
+      return info;
+    },
     server: async () =>
       servers.ping(sessions.current?.credentials.serverUrl ?? (await servers.require())),
     giveSecondFactor: (factor) => pending.answer(factor),

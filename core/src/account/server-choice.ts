@@ -11,6 +11,8 @@ const SETTING = 'serverUrl';
 export class ServerChoice {
   private readonly host: Host;
   private readonly sessions: Sessions;
+  /** Chosen while signed in, for a server that has moved. It lasts only if a log-in follows. */
+  private moved: string | null = null;
 
   constructor(host: Host, sessions: Sessions) {
     this.host = host;
@@ -18,11 +20,8 @@ export class ServerChoice {
   }
 
   async url(): Promise<string | null> {
-    return (
-      (await this.host.settings.get(SETTING)) ??
-      this.sessions.current?.credentials.serverUrl ??
-      this.host.defaultServerUrl
-    );
+    if (this.sessions.current) return this.moved ?? this.sessions.current.credentials.serverUrl;
+    return (await this.host.settings.get(SETTING)) ?? this.host.defaultServerUrl;
   }
 
   async require(): Promise<string> {
@@ -39,7 +38,8 @@ export class ServerChoice {
       return this.ping(defaultServerUrl);
     }
     const info = await this.ping(normalizeServerUrl(typed, allowPrivateHttp));
-    await settings.set(SETTING, info.url);
+    this.moved = this.sessions.current && info.url;
+    if (!this.moved) await settings.set(SETTING, info.url);
     return info;
   }
 

@@ -23,5 +23,6 @@ export function normalizeServerUrl(typed: string, allowPrivateHttp: boolean): st
   if (!hasScheme && isLoopback) return normalizeServerUrl(`http://${text}`, allowPrivateHttp);
   if (url.protocol === 'http:' && !isLoopback && !(allowPrivateHttp && PRIVATE.test(url.hostname)))
     throw new KeepsakeError('insecure_server_url');
-  return url.origin + url.pathname.replace(/\/+$/, '');
+  // A server lives at the root of its origin, so the address of any of its pages will do.
+  return url.origin;
 }

@@ -8,6 +8,12 @@ import { newKeySettings, passwordLock, passwordOpener, phraseLock } from './lock
 import { ratePassword, requireStrongPassword } from './password-strength.ts';
 import { newPhrase, requireConfirmed } from './phrase.ts';
 
+/** Takes the code, or the whole link that holds it. */
+function parseInvitation(typed: string): string | undefined {
+  const code = /[#&]invite=([^&\s]+)/.exec(typed)?.[1] ?? typed;
+  return normalizeCode(code).slice(0, 100) || undefined;
+}
+
 /**
  * The account is created only after its phrase is confirmed. A reload or a crash before that
  * leaves nothing behind, rather than an account whose phrase nobody saw.
@@ -26,7 +32,7 @@ export function createSignUp(parts: EntryParts): SignUpApi {
       await requireStrongPassword(form.password, email);
       const serverUrl = await servers.require();
       const api = servers.connect(serverUrl);
-      const applicant = { email, invitation: normalizeCode(form.invitation ?? '') || undefined };
+      const applicant = { email, invitation: parseInvitation(form.invitation ?? '') };
       await api.call(checkSignUp, applicant);
 
       const password = await passwordOpener(host.crypto, form.password, newKeySettings(sodium));
