@@ -43,7 +43,7 @@ export interface ExportFolder {
   open(path: string): Promise<OpenFile | null>;
   /**
    * Gives the file its name only once all of it is on disk, and leaves nothing behind on failure.
-   * Throws `conflict` rather than replace anything. Resolves with the new file's stamp.
+   * Throws `name_taken` rather than replace anything. Resolves with the new file's stamp.
    */
   create(path: string, file: OutgoingFile): Promise<string>;
   /** Writes one of Keepsake's own files. The old one stays until the new one is whole. */
@@ -70,8 +70,12 @@ export interface ParcelOptions {
 
 /** Opens the places that an export writes to. */
 export interface ExportPort {
-  /** `id` is a path on Node, a folder's URI on a phone and a stored handle's key in a browser. */
-  openFolder(id: string): Promise<ExportFolder>;
+  /**
+   * `id` is a path on Node, a folder's URI on a phone and a stored handle's key in a browser. Without
+   * `create`, Node throws `source_unavailable` unless an export has been there before, so that an
+   * unplugged drive's mount point is never filled.
+   */
+  openFolder(id: string, options: { create: boolean }): Promise<ExportFolder>;
   /** Those that this host has. */
   handovers: Partial<Record<Handover, (options: ParcelOptions) => Promise<Parcel>>>;
   /** Deletes decrypted temporary files that were handed to other apps. */

@@ -1,0 +1,85 @@
+import type { ExportJob, ExportReport } from '@keepsake/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Icon, IconButton, SettingsGroup, SettingsRow, Text } from '../../components';
+import { space, themed } from '../../theme';
+import { dismissJob } from './jobs';
+import { problemWords, resultNotes, resultSummary, resultTitle } from './words';
+
+const FAILURES_PER_PAGE = 50;
+
+interface Props {
+  job: ExportJob;
+  report: ExportReport;
+}
+
+export function ResultLine({
+  job,
+  report,
+  children,
+}: Props & { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation('export');
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Icon
+        name={report.complete ? 'checkmark-circle-outline' : 'alert-circle-outline'}
+        tone={report.complete ? 'good' : 'bad'}
+      />
+      <View role={report.complete ? 'status' : 'alert'} style={styles.words}>
+        <Text variant="callout" bold>
+          {resultTitle(report)}
+        </Text>
+        <Text variant="footnote" tone="secondary">
+          {resultSummary(report, job.to)}
+        </Text>
+      </View>
+      {children}
+      <IconButton
+        icon="close"
+        kind="bare"
+        label={t('actions.dismiss')}
+        onPress={() => dismissJob(job)}
+      />
+    </View>
+  );
+}
+
+/** All that a report says, with each file that failed by name. */
+export function JobResult({ job, report }: Props): ReactElement {
+  const { t } = useTranslation('export');
+  const [shown, setShown] = useState(FAILURES_PER_PAGE);
+  const { failed } = report;
+  return (
+    <>
+      <SettingsGroup padded>
+        <ResultLine job={job} report={report} />
+        {resultNotes(report, job.to).map((note) => (
+          <Text key={note} variant="footnote" tone="secondary">
+            {note}
+          </Text>
+        ))}
+      </SettingsGroup>
+      {failed.length > 0 && (
+        <SettingsGroup title={t('result.failed', { count: failed.length })}>
+          {failed.slice(0, shown).map(({ name, error }, index) => (
+            <SettingsRow key={index} title={name} problem={problemWords(error, job.to)} />
+          ))}
+        </SettingsGroup>
+      )}
+      {failed.length > shown && (
+        <Button
+          kind="link"
+          label={t('result.showMore')}
+          onPress={() => setShown(shown + FAILURES_PER_PAGE)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themed(() => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, gap: 1 },
+}));

@@ -1,0 +1,83 @@
+import { Worker } from 'node:worker_threads';
+import type { FolderEntry } from '@keepsake/core/export/port';
+import { Batcher } from '@keepsake/core/transfer/batcher';
+import type { Placed, Placement } from './disk-batches.ts';
+import { diskError } from './disk-errors.ts';
+import type { DiskRequest } from './disk.worker.ts';
+
+const BATCH_FILES = 1000;
+const BATCH_BYTES = 32 * 1024 * 1024;
+
+export interface NewFile extends Omit<Placement, 'length'> {
+  /** Null if `partial` is already on disk. */
+  pieces: Uint8Array[] | null;
+}
+
+function lengthOf(pieces: Uint8Array[] | null): number {
+  return pieces?.reduce((sum, piece) => sum + piece.length, 0) ?? 0;
+}
+
+/** Does the many small calls of an export in batches, away from the thread that decrypts. */
+export class DiskThread {
+  private readonly worker = new Worker(new URL('./disk.worker.ts', import.meta.url));
+  private readonly calls = new Map<number, PromiseWithResolvers<unknown>>();
+  private readonly batches = new Batcher<NewFile, Placed>({
+    run: (files) => this.placeBatch(files),
+    batchesAtOnce: 3,
+    maxJobs: BATCH_FILES,
+    maxWeight: () => BATCH_BYTES,
+  });
+  private lastId = 0;
+  private crash: unknown = null;
+
+  constructor() {
+    this.worker.on('message', ({ id, result }: { id: number; result: unknown }) => {
+      this.calls.get(id)?.resolve(result);
+      this.calls.delete(id);
+    });
+    this.worker.on('error', (error) => {
+      this.crash = error;
+      for (const call of this.calls.values()) call.reject(error);
+    });
+  }
+
+  async list(directory: string): Promise<FolderEntry[]> {
+    const entries = (await this.call({ directory })) as FolderEntry[] | { errno: string };
+    if ('errno' in entries) throw diskError(entries.errno);
+    return entries;
+  }
+
+  /** Resolves with the file's stamp. */
+  async place(file: NewFile): Promise<string> {
+    const placed = await this.batches.add(file, lengthOf(file.pieces));
+    if ('errno' in placed) throw diskError(placed.errno);
+    return placed.stamp;
+  }
+
+  async close(): Promise<void> {
+    await this.worker.terminate();
+  }
+
+  private placeBatch(files: NewFile[]): Promise<Placed[]> {
+    const pieces = files.flatMap((file) => file.pieces ?? []);
+    const content = new Uint8Array(lengthOf(pieces));
+    let offset = 0;
+    for (const piece of pieces) {
+      content.set(piece, offset);
+      offset += piece.length;
+    }
+    const placements = files.map(({ pieces, ...file }) => ({
+      ...file,
+      length: pieces && lengthOf(pieces),
+    }));
+    return this.call({ placements, content }, [content.buffer]) as Promise<Placed[]>;
+  }
+
+  private call(request: DiskRequest, transfer: ArrayBuffer[] = []): Promise<unknown> {
+    if (this.crash) return Promise.reject(this.crash);
+    const call = Promise.withResolvers<unknown>();
+    this.calls.set(++this.lastId, call);
+    this.worker.postMessage({ id: this.lastId, request }, transfer);
+    return call.promise;
+  }
+}
