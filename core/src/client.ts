@@ -4,6 +4,7 @@ import type { ClientEvent } from './events.ts';
 import type { ExportApi } from './export/api.ts';
 import type { LibraryApi } from './library/api.ts';
 import type { MediaApi } from './previews/api.ts';
+import type { VerifyApi } from './verify/api.ts';
 
 /** The calls that need a signed-in account. Without one they throw `signed_out`. */
 export interface SignedInClient {
@@ -11,6 +12,7 @@ export interface SignedInClient {
   backup: BackupApi;
   media: MediaApi;
   exports: ExportApi;
+  verify: VerifyApi;
 }
 
 /**

@@ -31,6 +31,7 @@ export async function createEngine(host: Host, options: EngineOptions): Promise<
       backup: signedIn('backup'),
       media: signedIn('media'),
       exports: signedIn('exports'),
+      verify: signedIn('verify'),
     },
     subscribe: (listener) => events.subscribe(listener),
     close: () => sessions.close(),

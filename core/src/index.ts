@@ -7,3 +7,4 @@ export type { ClientEvent, EventPayloads, Topic } from './events.ts';
 export type * from './export/api.ts';
 export type * from './library/api.ts';
 export type * from './previews/api.ts';
+export type * from './verify/api.ts';

@@ -114,13 +114,19 @@ export function itemWrites(
 
 export type PurgedItem = ItemRevision & { tombstone: Tombstone };
 
-export function purgeWrites(purged: PurgedItem[]): Write[] {
-  const ids = purged.map(({ id }) => [id]);
+export function removalWrites(itemIds: string[]): Write[] {
+  const rows = itemIds.map((id) => [id]);
   return [
-    { sql: 'DELETE FROM items WHERE id = ?', rows: ids },
-    { sql: 'DELETE FROM files WHERE item_id = ?', rows: ids },
-    { sql: 'DELETE FROM entries WHERE item_id = ?', rows: ids },
-    { sql: 'DELETE FROM damaged_files WHERE item_id = ?', rows: ids },
+    { sql: 'DELETE FROM items WHERE id = ?', rows },
+    { sql: 'DELETE FROM files WHERE item_id = ?', rows },
+    { sql: 'DELETE FROM entries WHERE item_id = ?', rows },
+    { sql: 'DELETE FROM damaged_files WHERE item_id = ?', rows },
+  ];
+}
+
+export function purgeWrites(purged: PurgedItem[]): Write[] {
+  return [
+    ...removalWrites(purged.map(({ id }) => id)),
     {
       sql: 'INSERT OR REPLACE INTO purged_items VALUES (?, ?)',
       rows: purged.map(({ id, revision }) => [id, revision]),

@@ -51,7 +51,7 @@ export const librarySchema: Schema = {
         wrap TEXT NOT NULL,
         UNIQUE (item_id, id)
       )`,
-      `CREATE INDEX files_by_size ON files (size) WHERE role NOT IN ('preview', 'sidecar')`,
+      `CREATE INDEX files_by_size ON files (size, content_hash) WHERE role NOT IN ('preview', 'sidecar')`,
       `CREATE TABLE damaged_files (id TEXT PRIMARY KEY, item_id TEXT NOT NULL)`,
       `CREATE INDEX damaged_files_by_item ON damaged_files (item_id)`,
       `CREATE TABLE entries (

@@ -7,6 +7,7 @@ import {
   itemFromRow,
   itemWrites,
   purgeWrites,
+  removalWrites,
   type FileRow,
   type ItemRow,
   type PurgedItem,
@@ -104,6 +105,17 @@ export class LibraryStore {
   /** Those of the items that a restored server no longer has. */
   lostAmong(ids: string[]): Promise<Set<string>> {
     return this.among('lost_items', ids);
+  }
+
+  async markFound(itemId: string): Promise<void> {
+    await this.db.write([{ sql: 'DELETE FROM lost_items WHERE id = ?', rows: [[itemId]] }]);
+  }
+
+  /** Drops an item from this device's index, without the tombstone of a purge. */
+  async forget(itemId: string): Promise<void> {
+    const lost = { sql: 'DELETE FROM lost_items WHERE id = ?', rows: [[itemId]] };
+    await this.save([], [], [...removalWrites([itemId]), lost]);
+    this.onChange();
   }
 
   private async among(table: 'purged_items' | 'lost_items', ids: string[]): Promise<Set<string>> {

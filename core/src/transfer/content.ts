@@ -7,6 +7,8 @@ export interface UploadPlan {
   fileId: string;
   key: Uint8Array;
   create: Omit<UploadStart, 'id'>;
+  /** The id and key are those of a file that the library already lists. */
+  resends?: boolean;
 }
 
 /** A file's content, sealed and perhaps already sent, that is not yet a file of the library. */

@@ -1,0 +1,43 @@
+import type { Library } from '../library/library.ts';
+import type { Database } from '../ports/database.ts';
+
+interface Unfiled {
+  folder_id: string;
+  asset_id: string;
+  item_id: string;
+  unfiled: string;
+}
+
+/**
+ * Puts stored assets in the albums that their source names. Each is filed once, so an item that the
+ * user takes out of an album stays out.
+ */
+export async function fileInAlbums(db: Database, library: Library): Promise<void> {
+  for (;;) {
+    const rows = await db.all<Unfiled>(
+      `SELECT folder_id, asset_id, item_id, unfiled FROM folder_assets CROSS JOIN assets ON id = asset_id
+        WHERE unfiled IS NOT NULL AND state = 'uploaded' LIMIT 2000`,
+    );
+    if (rows.length === 0) return;
+    const albums = new Map<string, Set<string>>();
+    for (const row of rows) {
+      const names = (JSON.parse(row.unfiled) as string[]).filter((name) => name.trim() !== '');
+      for (const name of names)
+        albums.set(name, (albums.get(name) ?? new Set<string>()).add(row.item_id));
+    }
+    for (const [name, itemIds] of albums) {
+      const albumId = await library.albums.named(name);
+      const filed = await library.albums.ofItems([...itemIds]);
+      await library.albums.add(
+        albumId,
+        [...itemIds].filter((id) => !filed.get(id)?.some((album) => album.id === albumId)),
+      );
+    }
+    await db.write([
+      {
+        sql: 'UPDATE folder_assets SET unfiled = NULL WHERE asset_id = ? AND folder_id = ?',
+        rows: rows.map((row) => [row.asset_id, row.folder_id]),
+      },
+    ]);
+  }
+}

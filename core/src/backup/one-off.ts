@@ -1,0 +1,84 @@
+import type { ErrorCode } from '@keepsake/protocol';
+import type { Database } from '../ports/database.ts';
+import type { BackupReport } from './api.ts';
+import { BACK_TO_PENDING, IN_FOLDERS, inState, type Queue } from './queue.ts';
+import type { Outcome } from './store-asset.ts';
+
+/** Follows one request to back some folders up, and reports on it. */
+export class OneOff {
+  bytesSent = 0;
+  private readonly db: Database;
+  private readonly folders: string;
+  private readonly outcomes = new Map<string, 'uploaded' | 'linked' | 'restored'>();
+
+  constructor(db: Database, folderIds: string[]) {
+    this.db = db;
+    this.folders = JSON.stringify(folderIds);
+  }
+
+  /** Files that an earlier request found deleted are old news. */
+  async forgetVanished(): Promise<void> {
+    const vanished = `SELECT id FROM assets WHERE ${inState('skipped')} AND reason = 'source_deleted' AND ${IN_FOLDERS}`;
+    const rows = (await this.db.all<{ id: string }>(vanished, [this.folders])).map(({ id }) => [
+      id,
+    ]);
+    await this.db.write([
+      { sql: 'DELETE FROM folder_assets WHERE asset_id = ?', rows },
+      { sql: 'DELETE FROM assets WHERE id = ?', rows },
+    ]);
+  }
+
+  /** Queues the files that were deleted from the library, and marks them all as wanted. */
+  async includeDeleted(): Promise<void> {
+    const sql = `UPDATE assets SET ${BACK_TO_PENDING}, include_deleted = 1
+      WHERE id IN (SELECT asset_id FROM folder_assets WHERE folder_id IN (SELECT value FROM json_each(?)))
+        AND NOT (state = 'uploaded' AND EXISTS (SELECT 1 FROM items WHERE items.id = item_id AND place != 'trash'))`;
+    await this.db.write([{ sql, rows: [[this.folders]] }]);
+  }
+
+  note(outcome: Outcome): void {
+    if (outcome.how === 'videos_excluded' || outcome.how === 'deleted') return;
+    const earlier = this.outcomes.get(outcome.itemId);
+    if (!earlier || earlier === 'linked') this.outcomes.set(outcome.itemId, outcome.how);
+  }
+
+  async hasPending(): Promise<boolean> {
+    const sql = `SELECT 1 FROM assets WHERE ${inState('pending')} AND ${IN_FOLDERS} LIMIT 1`;
+    return (await this.db.all(sql, [this.folders])).length > 0;
+  }
+
+  /** A file that is still waiting counts as failed, with the cause of its wait. */
+  async report(queue: Queue): Promise<BackupReport> {
+    const report: BackupReport = {
+      uploaded: 0,
+      linked: 0,
+      unchanged: 0,
+      restored: 0,
+      deleted: 0,
+      bytesSent: this.bytesSent,
+      skipped: [],
+      failed: [],
+    };
+    const items = await this.db.all<{ id: string; kept: number }>(
+      `SELECT DISTINCT item_id AS id, coalesce(place != 'trash', 0) AS kept
+        FROM folder_assets JOIN assets ON assets.id = asset_id LEFT JOIN items ON items.id = item_id
+        WHERE folder_id IN (SELECT value FROM json_each(?)) AND state IN ('uploaded', 'deleted')`,
+      [this.folders],
+    );
+    for (const { id, kept } of items)
+      report[kept ? (this.outcomes.get(id) ?? 'unchanged') : 'deleted']++;
+
+    for (const problem of await queue.problems(0, -1, this.folders)) {
+      if (problem.state === 'skipped')
+        report.skipped.push({ path: problem.path, reason: problem.reason });
+      else report.failed.push({ path: problem.path, error: problem.error });
+    }
+    const waiting = await this.db.all<{ path: string; error: ErrorCode }>(
+      `SELECT asset ->> '$.path' AS path, coalesce(error, 'source_changed') AS error FROM assets
+        WHERE ${inState('pending')} AND ${IN_FOLDERS}`,
+      [this.folders],
+    );
+    report.failed.push(...waiting);
+    return report;
+  }
+}

@@ -1,0 +1,210 @@
+import { MAX_BATCH, type ErrorCode } from '@keepsake/protocol';
+import type { Database, SqlValue } from '../ports/database.ts';
+import type { SourceAsset } from '../ports/source.ts';
+import { IN_LIST } from '../store/state.ts';
+import { Batcher } from '../transfer/batcher.ts';
+import type { BackupProblem, SkipReason, WaitReason } from './api.ts';
+import type { AssetState } from './asset-state.ts';
+
+/** Spelled so that SQLite can use the index that leaves uploaded assets out. */
+export function inState(...states: string[]): string {
+  return `state != 'uploaded' AND state IN (${states.map((state) => `'${state}'`).join(', ')})`;
+}
+
+/** Holds for assets in the folders given as a JSON array, or for all of them given null. */
+export const IN_FOLDERS = `(?1 IS NULL OR EXISTS (SELECT 1 FROM folder_assets
+  WHERE asset_id = assets.id AND +folder_id IN (SELECT value FROM json_each(?1))))`;
+
+export const BACK_TO_PENDING = `state = 'pending', reason = NULL, error = NULL, failures = 0, retry_at = 0`;
+
+function allowsVideos(setting: string): string {
+  return `(SELECT max(coalesce(videos, ${setting})) FROM folder_assets
+    JOIN folders ON folders.id = folder_id WHERE asset_id = assets.id)`;
+}
+
+export interface Queued {
+  id: string;
+  size: number | null;
+  kind: 'image' | 'video' | null;
+  retryAt: number;
+  reason: WaitReason | null;
+}
+
+/** A pending asset, with the choices that apply to it. */
+export interface Job {
+  asset: SourceAsset;
+  failures: number;
+  includeDeleted: boolean;
+  videos: boolean;
+}
+
+export interface ProblemCounts {
+  skipped: number;
+  overQuota: number;
+  failed: number;
+}
+
+interface JobRow {
+  id: string;
+  asset: string;
+  failures: number;
+  include_deleted: number;
+  videos: number | null;
+}
+
+function stateValues(state: AssetState): SqlValue[] {
+  return [
+    state.name,
+    ('reason' in state && state.reason) || null,
+    ('error' in state && state.error) || null,
+    'failures' in state ? state.failures : 0,
+    'retryAt' in state ? state.retryAt : 0,
+    ('needsBytes' in state && state.needsBytes) || null,
+    'itemId' in state ? state.itemId : null,
+  ];
+}
+
+/** The assets that this engine answers for, and their states. */
+export class Queue {
+  /** Null stands for every folder. */
+  folderIds: Set<string> | null;
+  videos = true;
+  private readonly db: Database;
+  private readonly loads: Batcher<string, Job | null>;
+  private readonly settles: Batcher<SqlValue[], void>;
+
+  constructor(db: Database, folderIds: Set<string> | null) {
+    this.db = db;
+    this.folderIds = folderIds;
+    this.loads = new Batcher({
+      run: (ids) => this.loadAll(ids),
+      batchesAtOnce: 1,
+      maxJobs: MAX_BATCH,
+    });
+    // An asset that changed while it was under way stays pending.
+    const sql = `UPDATE assets SET state = ?1, reason = ?2, error = ?3, failures = ?4, retry_at = ?5,
+      needs_bytes = ?6, item_id = coalesce(?7, item_id), include_deleted = include_deleted AND ?7 IS NULL
+      WHERE id = ?8 AND version = ?9`;
+    this.settles = new Batcher({
+      run: async (rows) => (await db.write([{ sql, rows }]), []),
+      batchesAtOnce: 1,
+      maxJobs: MAX_BATCH,
+    });
+  }
+
+  get folders(): string | null {
+    return this.folderIds && JSON.stringify([...this.folderIds]);
+  }
+
+  /** Oldest first. */
+  pending(): Promise<Queued[]> {
+    return this.db.all<Queued>(
+      `SELECT id, size, kind, retry_at AS retryAt, reason FROM assets
+        WHERE ${inState('pending')} AND ${IN_FOLDERS} ORDER BY taken_local`,
+      [this.folders],
+    );
+  }
+
+  /** Null if the asset is no longer pending. */
+  load(id: string): Promise<Job | null> {
+    return this.loads.add(id);
+  }
+
+  settle(asset: SourceAsset, state: AssetState): Promise<void> {
+    return this.settles.add([...stateValues(state), asset.id, asset.version]);
+  }
+
+  async counts(): Promise<ProblemCounts> {
+    const [counts] = await this.db.all<ProblemCounts>(
+      `SELECT count(*) FILTER (WHERE state = 'skipped') AS skipped, count(*) FILTER (WHERE state = 'failed') AS failed,
+        count(*) FILTER (WHERE reason = 'quota') AS overQuota
+      FROM assets WHERE ${inState('skipped', 'failed')} AND ${IN_FOLDERS}`,
+      [this.folders],
+    );
+    return counts!;
+  }
+
+  /** Failures first, then newest first. */
+  async problems(offset: number, limit: number, folders = this.folders): Promise<BackupProblem[]> {
+    const rows = await this.db.all<{
+      assetId: string;
+      name: string;
+      path: string;
+      state: string;
+      reason: SkipReason;
+      error: ErrorCode;
+    }>(
+      `SELECT id AS assetId, name, asset ->> '$.path' AS path, state, reason, error FROM assets
+        WHERE ${inState('skipped', 'failed')} AND ${IN_FOLDERS}
+        ORDER BY state, taken_local DESC, id LIMIT ?2 OFFSET ?3`,
+      [folders, limit, offset],
+    );
+    return rows.map(({ state, reason, error, ...file }) =>
+      state === 'failed' ? { ...file, state, error } : { ...file, state: 'skipped', reason },
+    );
+  }
+
+  /** Puts back the assets whose cause has gone. True if there were any. */
+  async requeueCleared(freeBytes: number): Promise<boolean> {
+    const cleared = `${inState('skipped', 'deleted')} AND (
+      (reason = 'quota' AND needs_bytes <= ?2)
+      OR (reason = 'videos_excluded' AND ${allowsVideos('?3')})
+      OR (state = 'deleted' AND EXISTS (SELECT 1 FROM items WHERE items.id = item_id AND place != 'trash')))`;
+    return this.requeue(cleared, [freeBytes, Number(this.videos)]);
+  }
+
+  /** What each new run tries again: failures, unreadable files, and files that may now be linked. */
+  async requeueForRun(): Promise<void> {
+    await this.requeue(`${inState('pending', 'skipped', 'failed')} AND (
+      state = 'failed' OR retry_at > 0 OR error = 'source_unreadable' OR (reason = 'quota' AND EXISTS (
+        SELECT 1 FROM files WHERE files.size = needs_bytes AND role NOT IN ('preview', 'sidecar'))))`);
+  }
+
+  requeueDamaged(): Promise<boolean> {
+    return this
+      .requeue(`item_id IN (SELECT damaged_files.item_id FROM damaged_files JOIN files USING (item_id, id)
+      WHERE role != 'preview') AND state = 'uploaded'`);
+  }
+
+  async requeueProblems(assetIds?: string[]): Promise<void> {
+    const chosen = `(?2 IS NULL OR id IN (SELECT value FROM json_each(?2)))`;
+    const values = [assetIds ? JSON.stringify(assetIds) : null];
+    await this.requeue(`${inState('pending', 'skipped', 'failed')} AND ${chosen}`, values);
+  }
+
+  async dismiss(assetIds: string[]): Promise<void> {
+    const sql = `UPDATE assets SET state = 'dismissed' WHERE id ${IN_LIST} AND state = 'skipped'`;
+    await this.db.write([{ sql, rows: [[JSON.stringify(assetIds)]] }]);
+  }
+
+  private async requeue(condition: string, values: SqlValue[] = []): Promise<boolean> {
+    const rows = await this.db.all<{ id: string }>(
+      `SELECT id FROM assets WHERE ${IN_FOLDERS} AND ${condition}`,
+      [this.folders, ...values],
+    );
+    if (rows.length === 0) return false;
+    const sql = `UPDATE assets SET ${BACK_TO_PENDING} WHERE id = ?`;
+    await this.db.write([{ sql, rows: rows.map(({ id }) => [id]) }]);
+    return true;
+  }
+
+  private async loadAll(ids: string[]): Promise<(Job | null)[]> {
+    const rows = await this.db.all<JobRow>(
+      `SELECT id, asset, failures, include_deleted, ${allowsVideos('?')} AS videos FROM assets
+        WHERE id ${IN_LIST} AND +state = 'pending'`,
+      [Number(this.videos), JSON.stringify(ids)],
+    );
+    const jobs = new Map(
+      rows.map((row) => [
+        row.id,
+        {
+          asset: JSON.parse(row.asset) as SourceAsset,
+          failures: row.failures,
+          includeDeleted: row.include_deleted === 1,
+          videos: row.videos !== 0,
+        },
+      ]),
+    );
+    return ids.map((id) => jobs.get(id) ?? null);
+  }
+}

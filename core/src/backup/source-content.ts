@@ -1,0 +1,86 @@
+import { CHUNK_BYTES, KeepsakeError, MAX_FILE_BYTES, codeOf } from '@keepsake/protocol';
+import type { ByteSource, OpenAsset, SourceFile } from '../ports/source.ts';
+import type { SealedContent, UploadPlan } from '../transfer/content.ts';
+import type { Attempt, BackupTools } from './attempt.ts';
+import { hashAhead, sendLarge } from './large-upload.ts';
+
+/** One file of an open asset, ready to be inspected, hashed and sealed, in that order. */
+export interface SourceContent {
+  file: SourceFile;
+  hash(): Promise<string>;
+  /** Throws `source_changed` if the asset did not hold still while it was read. */
+  seal(plan: UploadPlan): Promise<SealedContent>;
+}
+
+/**
+ * Lends `work` a file's content. A file that fits one request is read once and held in memory. A
+ * larger one is read as it is sent, and takes turns with others of its size, which may be copies.
+ */
+export async function withContent<T>(
+  tools: BackupTools,
+  attempt: Attempt,
+  opened: OpenAsset,
+  file: SourceFile,
+  work: (content: SourceContent) => Promise<T>,
+): Promise<T> {
+  const { scope, library, uploader, memory, locks } = tools;
+  const { crypto } = scope.host;
+  const { size } = file;
+  if (size === 0) throw new KeepsakeError('unsupported');
+  if (size > MAX_FILE_BYTES) throw new KeepsakeError('file_too_large');
+
+  async function settled<Result>(result: Result): Promise<Result> {
+    if (!(await opened.isUnchanged())) throw new KeepsakeError('source_changed');
+    return result;
+  }
+
+  function large(): Promise<T> {
+    return work({
+      file,
+      hash: async () => settled(await hashAhead(tools, file)),
+      seal: async (plan) => settled(await sendLarge(tools, attempt, file, plan)),
+    });
+  }
+
+  async function small(): Promise<T> {
+    let bytes: Uint8Array | null = await settled(await file.read(0, size));
+    const held = async (): Promise<Uint8Array> => bytes ?? settled(await file.read(0, size));
+    const read: ByteSource['read'] = async (offset, length) =>
+      new Uint8Array((await held()).subarray(offset, offset + length));
+    return work({
+      file: { ...file, read },
+      async hash() {
+        const hashed = await crypto.digestRun(await held());
+        bytes = hashed.bytes;
+        return crypto.sodium.toBase64(await crypto.sha256(hashed.digests));
+      },
+      async seal(plan) {
+        // The server would refuse it, but only after it had been sent.
+        if (plan.create.kind === 'content' && size > library.freeBytes)
+          throw new KeepsakeError('quota_exceeded');
+        const plain = await held();
+        bytes = null;
+        const content = await uploader.sealWhole(plan, plain);
+        return {
+          ...content,
+          async complete(end) {
+            const result = await content.complete(end);
+            attempt.onSent(size);
+            return result;
+          },
+        };
+      },
+    });
+  }
+
+  try {
+    const fitsOneRequest = size <= uploader.channel.runChunks * CHUNK_BYTES;
+    return await (fitsOneRequest
+      ? memory.runExclusive(small, size)
+      : locks.run([`size/${size}`], large));
+  } catch (error) {
+    throw codeOf(error) === 'quota_exceeded'
+      ? new KeepsakeError('quota_exceeded', { needsBytes: size })
+      : error;
+  }
+}

@@ -1,0 +1,107 @@
+import { KeepsakeError } from '@keepsake/protocol';
+import { randomId } from '../crypto/ids.ts';
+import type { ItemRecord } from '../crypto/item-record.ts';
+import { stemOf } from '../library/stored-item.ts';
+import type { MediaFacts } from '../media/facts.ts';
+import { couldBeLiveHalf } from '../media/live-pair.ts';
+import type { Attempt, BackupTools } from './attempt.ts';
+import { repair } from './repair.ts';
+import type { SourceContent } from './source-content.ts';
+
+export interface Placed {
+  itemId: string;
+  how: 'uploaded' | 'linked' | 'restored' | 'deleted';
+}
+
+/**
+ * Links an asset to the item that has its content. Null if that item was purged and the user wants
+ * the file back, so that it has to be sent again.
+ */
+export async function linkTo(
+  { library }: BackupTools,
+  attempt: Attempt,
+  itemId: string,
+): Promise<Placed | null> {
+  const item = await library.store.item(itemId);
+  if (item && item.record.trashedAt === undefined) return { itemId, how: 'linked' };
+  if (!attempt.includeDeleted) return { itemId, how: 'deleted' };
+  if (!item) return null;
+  await library.items.restore([itemId]);
+  return { itemId, how: 'restored' };
+}
+
+/** Sends the item's copy of this content again if it is damaged. Null if there was no need. */
+export async function repairIfDamaged(
+  tools: BackupTools,
+  content: SourceContent,
+  itemId: string,
+  hash: () => Promise<string>,
+): Promise<string | null> {
+  const { store } = tools.library;
+  const damaged = await store.damagedFileIds(itemId);
+  if (damaged.length === 0) return null;
+  const item = await store.item(itemId);
+  const contentHash = await hash();
+  const file = item?.files.find(
+    ({ id, record }) => damaged.includes(id) && record.contentHash === contentHash,
+  );
+  return item && file ? repair(tools, content, item, file) : null;
+}
+
+/** Copies of one file, and the halves of one live photo, must not be committed side by side. */
+function lockKeys(contentHash: string, name: string, facts: MediaFacts): string[] {
+  const halves = couldBeLiveHalf(facts) ? [`stem/${stemOf(name)}`] : [];
+  return [`content/${contentHash}`, ...halves, ...(facts.liveId ? [`live/${facts.liveId}`] : [])];
+}
+
+/** Finds or makes the item that holds an asset's original. */
+export async function storeOriginal(
+  tools: BackupTools,
+  attempt: Attempt,
+  content: SourceContent,
+  facts: MediaFacts,
+  record: ItemRecord,
+): Promise<Placed> {
+  const { scope, uploader, known, locks } = tools;
+  const { name, size, modifiedAt } = content.file;
+
+  async function existing(contentHash: string): Promise<Placed | null> {
+    const itemId = await known.itemIdOf(size, contentHash);
+    return itemId ? linkTo(tools, attempt, itemId) : null;
+  }
+
+  if (await known.hasSize(size)) {
+    const contentHash = await content.hash();
+    const placed = await existing(contentHash);
+    if (placed?.how === 'deleted') return placed;
+    if (placed) {
+      const repaired = await repairIfDamaged(
+        tools,
+        content,
+        placed.itemId,
+        async () => contentHash,
+      );
+      return repaired ? { itemId: repaired, how: 'uploaded' } : placed;
+    }
+  }
+
+  const sealed = await content.seal(uploader.plan(size, 'content'));
+  return locks.run(lockKeys(sealed.contentHash, name, facts), async () => {
+    const meanwhile = await existing(sealed.contentHash);
+    if (meanwhile) return meanwhile;
+    const half = couldBeLiveHalf(facts) ? await known.otherHalf({ name, facts }) : null;
+    const itemId = half?.id ?? randomId(scope.host.crypto.sodium);
+    const role = half && facts.kind === 'video' ? 'motion' : 'original';
+    const start = half ? undefined : { revision: 1, record };
+    const commit = await uploader.commit(
+      sealed,
+      { role, name, modifiedAt, facts },
+      { itemId, start },
+    );
+    if (commit.state === 'stored') return { itemId, how: 'uploaded' };
+    // Only an item that this device has authenticated is believed to hold the file.
+    const theirs = await existing(sealed.contentHash);
+    if (!theirs) throw new KeepsakeError('bad_reply');
+    return theirs;
+  });
+}
