@@ -6,7 +6,10 @@ type Loader = () => Promise<{ register(program: Command): void }>;
 
 /** Each module with the commands that it adds. Only the one that is asked for is loaded. */
 const MODULES: [names: string[], load: Loader][] = [
-  [['signup', 'login', 'logout', '2fa'], () => import('../commands/account/index.ts')],
+  [
+    ['signup', 'login', 'logout', 'recover', 'password', '2fa'],
+    () => import('../commands/account/index.ts'),
+  ],
   [['backup'], () => import('../commands/backup.ts')],
   [['status'], () => import('../commands/status.ts')],
   [['list'], () => import('../commands/list.ts')],
