@@ -2,6 +2,7 @@ import { createReader } from 'exifreader/core';
 import { avif, gif, heic, jpeg, jxl, png, tiff, webp } from 'exifreader/formats';
 import { gps, xmp } from 'exifreader/groups';
 import {
+  DateTime,
   DateTimeDigitized,
   DateTimeOriginal,
   ImageDescription,
@@ -46,6 +47,7 @@ const commonReader = createReader({
   groups: [gps],
   tags: [
     DateTimeOriginal,
+    DateTime,
     DateTimeDigitized,
     OffsetTimeOriginal,
     OffsetTimeDigitized,
@@ -117,9 +119,12 @@ export async function exifTags(bytes: Uint8Array): Promise<ExifResult> {
     [exif.PixelXDimension, exif.PixelYDimension],
   ];
   const [width, height] = sizes.find(([across]) => numberOf(across)) ?? [];
+  const taken = textOf(exif.DateTimeOriginal);
+  // `OffsetTime` belongs to the last change, which an editor makes in a zone of its own.
+  const unedited = textOf(exif.DateTime) === taken ? textOf(exif.OffsetTime) : undefined;
   const tags: Tags = {
     dates: [
-      dated(textOf(exif.DateTimeOriginal), textOf(exif.OffsetTimeOriginal ?? exif.OffsetTime)),
+      dated(taken, textOf(exif.OffsetTimeOriginal) ?? unedited),
       dated(textOf(exif.DateTimeDigitized), textOf(exif.OffsetTimeDigitized)),
     ],
     lat: found.gps?.Latitude,

@@ -79,6 +79,13 @@ export function mimeByName(name: string): string | null {
   return MIMES.get(endingOf(name)) ?? null;
 }
 
+/** An ending for a temporary file, which is safe in a path whatever `mime` holds. */
+export function endingOfMime(mime: string): string {
+  // Numeric keys come first in an object, and `360` is no ending that a player knows.
+  const known = [...MIMES].find(([ending, other]) => other === mime && ending !== '360');
+  return known?.[0] ?? 'bin';
+}
+
 export function kindOfMime(mime: string): 'image' | 'video' {
   return mime.startsWith('video/') ? 'video' : 'image';
 }

@@ -1,30 +1,18 @@
 import type { ByteSource } from '../ports/source.ts';
 
-/** A thumbnail's short side, in pixels. */
-export const THUMBNAIL_EDGE = 400;
-/** The long side of a still that had to be converted for the viewer. */
-export const VIEWER_EDGE = 4096;
-/** Decoders refuse a picture that claims more. A 200 MP phone photo still passes. */
-export const MAX_PIXELS = 210_000_000;
-/** A still is decoded in memory, so a larger one keeps its file tile. */
-export const MAX_STILL_BYTES = 256 * 1024 * 1024;
-export const DECODE_TIMEOUT_MS = 60_000;
-
 /** A decrypted photo or video. */
 export interface MediaInput {
   source: ByteSource;
   mime: string;
   /** Where the device's own decoders can open these very bytes, if it has the file. */
   uri?: string;
-  /** An EXIF orientation to apply, for a picture cut out of a RAW file that has none of its own. */
-  orientation?: number;
 }
 
 export interface Thumbnail {
   /** A JPEG with no metadata. */
   bytes: Uint8Array;
   blurhash: string;
-  /** Of the input, upright. */
+  /** Of the input, upright, as far as the decoder saw it. */
   width: number;
   height: number;
 }
@@ -43,7 +31,7 @@ export interface ShowOptions {
 
 /**
  * Decodes pictures and shows decrypted media, off the engine's thread. A call throws `unsupported`
- * for what this host cannot decode within the limits above. Errors from the source pass through.
+ * for what this host cannot decode within `limits.ts`. Errors from the source pass through.
  */
 export interface PicturePort {
   /** How many thumbnails are worth making at once. */

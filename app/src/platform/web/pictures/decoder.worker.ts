@@ -1,0 +1,105 @@
+import { find } from '@keepsake/core/media/bytes';
+import { isHeic } from '@keepsake/core/media/kinds';
+import { heicPixels } from '@keepsake/core/previews/heic';
+import {
+  BLURHASH,
+  CONVERTED,
+  MAX_PIXELS,
+  THUMBNAIL,
+  fit,
+  type Rendition,
+  type Size,
+} from '@keepsake/core/previews/limits';
+import type { Thumbnail } from '@keepsake/core/previews/port';
+import { encode } from 'blurhash';
+import { expose } from '../rpc';
+
+type Picture = ImageBitmap | OffscreenCanvas;
+type Read = (offset: number, length: number) => Promise<Uint8Array>;
+
+/** The name of an iPhone's colour profile, in the UTF-16 that the profile uses. */
+const DISPLAY_P3 = [...'Display P3'].join('\0');
+const PROFILE_WITHIN_BYTES = 64 * 1024;
+
+async function heicPicture(bytes: Uint8Array): Promise<Picture> {
+  const { default: library } = await import('heic-decode');
+  const pixels = await heicPixels(library, bytes);
+  if (!pixels) throw new RangeError('Too many pixels');
+  // libheif leaves the numbers in the file's own colours, which would look dull as sRGB.
+  const isWide = find(bytes.subarray(0, PROFILE_WITHIN_BYTES), DISPLAY_P3) >= 0;
+  const colorSpace = isWide ? 'display-p3' : 'srgb';
+  return createImageBitmap(new ImageData(pixels.data, pixels.width, pixels.height, { colorSpace }));
+}
+
+/** The browser's own decoder goes first: Safari's reads HEIC, and much faster than WebAssembly. */
+async function stillPicture(bytes: Uint8Array, mime: string): Promise<Picture> {
+  try {
+    return await createImageBitmap(new Blob([bytes as BlobPart]), {
+      imageOrientation: 'from-image',
+    });
+  } catch (error) {
+    if (!isHeic(mime)) throw error;
+    return heicPicture(bytes);
+  }
+}
+
+async function firstFrame(size: number, read: Read): Promise<Picture> {
+  const { openContainer } = await import('@keepsake/core/media/container');
+  const { CanvasSink } = await import('mediabunny');
+  const input = openContainer({ size, read });
+  try {
+    const track = (await input.getPrimaryVideoTrack())!;
+    const pixels = (await track.getDisplayWidth()) * (await track.getDisplayHeight());
+    if (pixels > MAX_PIXELS) throw new RangeError('Too many pixels');
+    const frame = await new CanvasSink(track).getCanvas(
+      Math.max(0, await track.getFirstTimestamp()),
+    );
+    return frame!.canvas as OffscreenCanvas;
+  } finally {
+    input.dispose();
+  }
+}
+
+function draw(picture: Picture, { width, height }: Size): OffscreenCanvasRenderingContext2D {
+  const context = new OffscreenCanvas(width, height).getContext('2d')!;
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, 0, width, height);
+  return context;
+}
+
+/** Takes the picture, and frees it. */
+async function render(picture: Picture, rendition: Rendition): Promise<[Blob, OffscreenCanvas]> {
+  const { canvas } = draw(picture, fit(picture, rendition));
+  if ('close' in picture) picture.close();
+  return [await canvas.convertToBlob({ type: 'image/jpeg', quality: rendition.quality }), canvas];
+}
+
+async function thumbnailOf(picture: Picture): Promise<Thumbnail> {
+  const { width, height } = picture;
+  const [jpeg, canvas] = await render(picture, THUMBNAIL);
+  const { pixels, across, down } = BLURHASH;
+  const { data } = draw(canvas, { width: pixels, height: pixels }).getImageData(
+    0,
+    0,
+    pixels,
+    pixels,
+  );
+  const blurhash = encode(data, pixels, pixels, across, down);
+  return { bytes: new Uint8Array(await jpeg.arrayBuffer()), blurhash, width, height };
+}
+
+const decoder = {
+  stillThumbnail: async (bytes: Uint8Array, mime: string) =>
+    thumbnailOf(await stillPicture(bytes, mime)),
+  videoThumbnail: async (size: number, read: Read) => thumbnailOf(await firstFrame(size, read)),
+  async convert(bytes: Uint8Array, mime: string): Promise<Blob> {
+    const [jpeg] = await render(await stillPicture(bytes, mime), CONVERTED);
+    return jpeg;
+  },
+};
+
+export type Decoder = typeof decoder;
+
+expose(decoder);

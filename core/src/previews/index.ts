@@ -1,0 +1,87 @@
+import { migrate } from '../store/migrate.ts';
+import type { MediaApi } from './api.ts';
+import { PreviewMaker } from './maker.ts';
+import { Originals } from './originals.ts';
+import { PreviewQueue } from './queue.ts';
+import { previewsSchema } from './schema.ts';
+import type { PreviewServices } from './services.ts';
+import { Thumbnails } from './thumbnails.ts';
+import { Viewing } from './viewing.ts';
+
+const RETRY_MS = 60_000;
+
+export interface Previews {
+  api: MediaApi;
+  /** Ends every URL and forgets all decrypted bytes, as locking the app must. */
+  conceal(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Runs the queue whenever there may be something new for it. Returns a function that stops that. */
+function keepDraining({ scope }: PreviewServices, queue: PreviewQueue): () => void {
+  const { host, events, signal } = scope;
+  let isPaused = false;
+  let callOffRetry = (): void => undefined;
+  function drain(): void {
+    if (isPaused || signal.aborted) return;
+    queue.drain().catch(() => {
+      callOffRetry();
+      if (!signal.aborted) callOffRetry = host.clock.after(RETRY_MS, drain);
+    });
+  }
+  const stops = [
+    events.on('library', drain),
+    events.on('backup', ({ phase }) => {
+      const wasPaused = isPaused;
+      isPaused = phase.name === 'waiting' && phase.reason === 'paused';
+      if (wasPaused) drain();
+    }),
+    host.conditions.watch(() => {
+      queue.forgetFailures();
+      drain();
+    }),
+    () => callOffRetry(),
+  ];
+  drain();
+  return () => stops.forEach((stop) => stop());
+}
+
+export async function openPreviews(services: PreviewServices): Promise<Previews> {
+  const { scope, automatic } = services;
+  await migrate(scope.db, previewsSchema);
+  const originals = new Originals(services);
+  const thumbnails = new Thumbnails(services);
+  const viewing = new Viewing(services, originals);
+  const queue = new PreviewQueue(services, new PreviewMaker(services, originals, thumbnails));
+
+  async function conceal(): Promise<void> {
+    viewing.releaseAll();
+    thumbnails.releaseAll();
+    originals.forget();
+    await scope.host.pictures.sweep();
+  }
+
+  await conceal();
+  if (automatic) await thumbnails.cache.dropOrphans();
+  const stopDraining = automatic ? keepDraining(services, queue) : undefined;
+
+  return {
+    api: {
+      async thumbnailUrl(itemId) {
+        const url = await thumbnails.url(itemId);
+        if (url === null && automatic) queue.hurry(itemId);
+        return url;
+      },
+      open: (request) => viewing.open(request),
+      release: async (handle) => viewing.release(handle),
+      sampleBytes: (itemId) => viewing.sampleBytes(itemId),
+      makePreviews: () => queue.report(),
+    },
+    conceal,
+    async close() {
+      stopDraining?.();
+      await queue.close();
+      await conceal();
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { MAX_PREVIEW_BYTES, codeOf } from '@keepsake/protocol';
+import { LRUCache } from 'lru-cache';
+import type { RunJob } from '../crypto/port.ts';
+import { partsOf, type StoredFile } from '../library/stored-item.ts';
+import { throwIfCancelled } from './deadline.ts';
+import type { MediaUrl } from './port.ts';
+import type { PreviewServices } from './services.ts';
+import { ThumbnailCache } from './thumbnail-cache.ts';
+
+/** Several screens of the densest grid. */
+const MAX_URLS = 1500;
+const ONLY_CHUNK = { first: 0, count: 1 };
+
+type Services = Pick<PreviewServices, 'scope' | 'library' | 'reader'>;
+
+/** Shows thumbnails, from this device's cache or else from the server. */
+export class Thumbnails {
+  readonly cache: ThumbnailCache;
+  private readonly services: Services;
+  private readonly urls = new LRUCache<string, Promise<MediaUrl>>({
+    max: MAX_URLS,
+    dispose: (shown) => void shown.then(({ release }) => release()).catch(() => undefined),
+  });
+
+  constructor(services: Services) {
+    this.services = services;
+    this.cache = new ThumbnailCache(services.scope.db, services.scope.host.clock);
+  }
+
+  async url(itemId: string): Promise<string | null> {
+    const item = await this.services.library.store.item(itemId);
+    const file = item && partsOf(item.files)?.preview;
+    if (!file || file.record.size > MAX_PREVIEW_BYTES) return null;
+    const shown = this.urls.get(file.id) ?? this.show(file);
+    this.urls.set(file.id, shown);
+    try {
+      return (await shown).url;
+    } catch (error) {
+      this.urls.delete(file.id);
+      // The reader has noted it, so a device will make another.
+      if (codeOf(error) === 'damaged') return null;
+      throw error;
+    }
+  }
+
+  /** Caches a thumbnail that this device has just made, so that it shows offline without a download. */
+  async keep(file: StoredFile, jpeg: Uint8Array): Promise<void> {
+    const { bytes } = await this.services.scope.host.crypto.sealRun(this.job(file, jpeg));
+    await this.cache.put(file.id, bytes);
+  }
+
+  releaseAll(): void {
+    this.urls.clear();
+  }
+
+  private async show(file: StoredFile): Promise<MediaUrl> {
+    const { host, signal } = this.services.scope;
+    const cached = await this.cache.get(file.id);
+    const opened = cached && (await host.crypto.openRun(this.job(file, cached)));
+    const jpeg = opened?.bytes ?? (await this.download(file));
+    throwIfCancelled(signal);
+    return host.pictures.showThumbnail(jpeg);
+  }
+
+  private async download(file: StoredFile): Promise<Uint8Array> {
+    const { reader } = this.services;
+    const sealed = await reader.sealedRun(file, ONLY_CHUNK);
+    const { bytes } = await reader.openRun(file, ONLY_CHUNK, new Uint8Array(sealed));
+    await this.cache.put(file.id, sealed);
+    return bytes;
+  }
+
+  private job(file: StoredFile, bytes: Uint8Array): RunJob {
+    const key = this.services.library.collections.fileKey(file);
+    return { ...ONLY_CHUNK, fileId: file.id, fileSize: file.record.size, key, bytes };
+  }
+}
