@@ -32,7 +32,7 @@ function exportPage() {
   if (values.quick) flags.push('--no-minify');
   const result = spawnSync(process.execPath, [expo, 'export', ...flags], {
     cwd: appDir,
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', CI: '1', NO_COLOR: '1' },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', CI: '1' },
     encoding: 'utf8',
   });
   if (result.status !== 0) throw new Error(`${result.stdout}${result.stderr}`);

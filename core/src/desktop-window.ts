@@ -2,6 +2,8 @@ import { parse, stringify } from 'devalue';
 import type { ClientEvent } from './events.ts';
 import { fromFailure, toFailure, type ClientCall } from './remote.ts';
 
+export { WEB_CSP } from '@keepsake/protocol';
+
 /** Trades a window's one-time ticket for the launch's token. */
 export const ENTER_PATH = '/desktop/enter';
 export const SOCKET_PATH = '/desktop/socket';
