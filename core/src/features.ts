@@ -26,7 +26,7 @@ export async function openFeatures(
   const backupParts = { scope, library, uploader, automatic };
   const backup = await Backup.open(backupParts);
   const previews = await openPreviews({ ...backupParts, reader, backup });
-  const exports = await openExports({ scope, library, reader });
+  const exports = await openExports({ scope, library, reader, automatic });
   const { start, ...backupApi } = backupClient(backupParts, backup);
   if (automatic) await start();
 

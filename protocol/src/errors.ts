@@ -43,6 +43,8 @@ export type DeviceErrorCode =
   | 'timed_out'
   | 'disk_full'
   | 'no_access'
+  | 'name_taken'
+  | 'too_large_for_drive'
   | 'invalid_name'
   | 'unsupported'
   | 'source_missing'

@@ -72,6 +72,7 @@ export async function openPatiently(
       name: file.name,
       size: file.size,
       modifiedAt: file.modifiedAt,
+      uri: file.uri,
       read: (offset, length) => guard(() => file.read(offset, length)),
     })),
     isUnchanged: () => guard(() => opened.isUnchanged()),

@@ -10,7 +10,7 @@ import type { Job, ProblemCounts, Queue, Queued } from './queue.ts';
 import { AssetStorer, type Outcome } from './store-asset.ts';
 
 const FIRST_RETRY_MS = 250;
-const LONGEST_RETRY_MS = 30_000;
+const LONGEST_RETRY_MS = 20_000;
 
 export interface RunnerListener {
   onChange(): void;

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null | Uint8Array;
 
-/** One statement, run once for each list of `?` values in `rows`. */
+/** One statement, run once for each list of values in `rows`. They bind to `?` or `?1` by position. */
 export interface Write {
   sql: string;
   rows: SqlValue[][];

@@ -43,6 +43,8 @@ export interface SourceFile extends ByteSource {
   name: string;
   /** For an edit, when it was made. That, not its bytes, tells one edit from another. */
   modifiedAt: number;
+  /** Where the host's own decoders and players find it, until the asset is closed. */
+  uri?: string;
 }
 
 export interface OpenAsset {
