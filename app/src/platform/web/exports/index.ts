@@ -1,15 +1,14 @@
 import type { ExportPort } from '@keepsake/core/export/port';
 import type { HostTools } from '../host-tools';
-import { forgetFolders, recallFolder } from './chosen-folders';
 import { openHandleFolder } from './handle-folder';
 
 export function createExports(tools: HostTools): ExportPort {
   return {
-    openFolder: async (id) => openHandleFolder(await recallFolder(id)),
+    openFolder: async (id) => openHandleFolder(await tools.directories.get(id)),
     handovers: {
       download: async (options) => (await import('./download')).openDownload(tools, options),
     },
     // A download goes straight to the browser, and leaves no file here.
-    sweep: forgetFolders,
+    sweep: async () => undefined,
   };
 }
