@@ -37,3 +37,5 @@ export const MAX_CHANGES_PAGE = 2000;
 export const TRASH_DAYS = 30;
 /** An upload that has received nothing for this long gives its quota back. */
 export const ABANDONED_UPLOAD_DAYS = 7;
+/** An account with this many unfinished uploads cannot start another. */
+export const MAX_OPEN_UPLOADS = 2000;
