@@ -1,3 +1,4 @@
+export { Brand } from './Brand';
 export { Button } from './Button';
 export { Checkbox } from './Checkbox';
 export { ConfirmHost, confirm } from './Confirm';
@@ -18,3 +19,5 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost, toast, toastError } from './Toast';
 export { Touchable } from './Touchable';
+export { Dot, WorkStrip } from './WorkStrip';
+export { Unread } from './Unread';

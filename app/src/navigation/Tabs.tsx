@@ -2,16 +2,22 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
 import { useIsWide } from '../theme';
 import { AreasContext } from './areas-context';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
 export function Tabs(): ReactElement {
-  const tabs = useContext(AreasContext).flatMap((area) => area.tabs ?? []);
+  const areas = useContext(AreasContext);
   const wide = useIsWide();
+  const tabs = areas.flatMap((area) => area.tabs ?? []);
+  const strips = areas.map(({ Strip }, place) => Strip && <Strip key={place} />);
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}>
-      {tabs.map((tab) => (
-        <Tab.Screen key={tab.name} name={tab.name} component={tab.component} />
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      tabBar={(bar) => <TabBar {...bar} tabs={tabs} strips={strips} />}
+    >
+      {tabs.map(({ name, component, label }) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ title: label() }} />
       ))}
     </Tab.Navigator>
   );

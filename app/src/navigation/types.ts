@@ -49,6 +49,8 @@ export interface TabRoute {
   label(): string;
   icon: IconName;
   activeIcon: IconName;
+  /** Drawn on the icon's corner. It returns null when all is well. */
+  Badge?: ComponentType;
 }
 
 /** Something to do with the items selected in a grid. */

@@ -1,5 +1,6 @@
 import type { Topic } from '@keepsake/core';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 const REFRESH_GAP_MS = 300;
 
@@ -9,6 +10,13 @@ export const queryClient = new QueryClient({
     queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: 30_000 },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
+});
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
+  return () => subscription?.remove();
 });
 
 /** Topics being refreshed, and whether another event has come since that began. */

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { WorkStrip } from '..';
+import { useDescribedStatus } from '../../lib/backup/reads';
+
+export function BackupStrip(): ReactElement | null {
+  const navigation = useNavigation();
+  const status = useDescribedStatus();
+  if (!status || status.pending === 0) return null;
+  const { title, hint, tone, progress } = status;
+  return (
+    <WorkStrip
+      title={title}
+      hint={hint}
+      tone={tone}
+      progress={progress}
+      onPress={() => navigation.navigate('BackupStatus')}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import type { Tile } from '@keepsake/core';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '../../lib/format';
+import { useThumbnail } from '../../lib/library/reads';
+import { overPicture, radius, space, themed } from '../../theme';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Blur } from './Blur';
+
+const typeIcons = {
+  image: 'image-outline',
+  video: 'videocam-outline',
+  live: 'radio-button-on',
+} as const;
+
+function Mark({ icon, text }: { icon: IconName; text?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.mark}>
+      <Icon name={icon} size={13} color={overPicture.text} />
+      {!!text && (
+        <Text variant="caption" bold maxFontSizeMultiplier={1.2} style={styles.markText}>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** What a square shows: its blur, then its thumbnail, or else its file's name. */
+export function TileFace({ tile, roomy }: { tile: Tile; roomy: boolean }): ReactElement {
+  const styles = useStyles();
+  const found = useThumbnail(tile);
+  const [broken, setBroken] = useState<string | null>(null);
+  const uri = found === broken ? null : found;
+  const length = roomy && tile.durationSeconds ? formatClock(tile.durationSeconds) : undefined;
+
+  return (
+    <>
+      {!!tile.blurhash && <Blur blurhash={tile.blurhash} />}
+      {!uri && !tile.blurhash && (
+        <View style={styles.file}>
+          <Icon name={typeIcons[tile.type]} size={26} tone="faint" />
+          {roomy && (
+            <Text
+              variant="caption"
+              tone="secondary"
+              center
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
+              style={styles.name}
+            >
+              {tile.name}
+            </Text>
+          )}
+        </View>
+      )}
+      {!!uri && (
+        <Image
+          source={uri}
+          alt=""
+          recyclingKey={tile.id}
+          // A decrypted picture must not reach the disk.
+          cachePolicy="memory"
+          draggable={false}
+          onError={() => setBroken(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={styles.marks}>
+        {tile.waiting && <Mark icon="cloud-upload-outline" />}
+        {tile.favourite && <Mark icon="heart" />}
+        {tile.type === 'live' && <Mark icon={typeIcons.live} />}
+        {tile.type === 'video' && <Mark icon="play" text={length} />}
+      </View>
+    </>
+  );
+}
+
+const useStyles = themed(() => ({
+  file: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+  },
+  name: { maxWidth: '100%' },
+  marks: { position: 'absolute', right: space.xs, bottom: space.xs, flexDirection: 'row', gap: 2 },
+  mark: {
+    height: 21,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: overPicture.shade,
+  },
+  markText: { paddingHorizontal: 2, color: overPicture.text, fontVariant: ['tabular-nums'] },
+}));

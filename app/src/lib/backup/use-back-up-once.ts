@@ -1,0 +1,22 @@
+import type { BackupRequest } from '@keepsake/core';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../components';
+import { getClient } from '../../state/engine';
+import { reportText } from './report-text';
+
+/** Backs up what the user picked or dropped, and then says what became of it. */
+export function useBackUpOnce(): (request: BackupRequest) => Promise<void> {
+  const { t } = useTranslation('gallery');
+  const navigation = useNavigation();
+  return useCallback(
+    async (request) => {
+      const report = await getClient().backup.backUp(request);
+      const leftOut = report.skipped.length + report.failed.length > 0;
+      const why = { label: t('add.why'), onPress: () => navigation.navigate('SkippedBackups') };
+      toast(reportText(t, report), { action: leftOut ? why : undefined });
+    },
+    [navigation, t],
+  );
+}

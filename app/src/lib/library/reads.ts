@@ -1,0 +1,79 @@
+import type { DayCount, LibrarySummary, Tile, TileWindow, View } from '@keepsake/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getClient } from '../../state/engine';
+import type { Run } from './grid-layout';
+
+const ROWS_PER_READ = 12;
+const IDS_PER_READ = 500;
+/** A tile that is scrolled past sooner than this costs no download. */
+const THUMBNAIL_DELAY_MS = 30;
+const THUMBNAIL_RETRY_MS = 5000;
+
+export function useSummary(): UseQueryResult<LibrarySummary> {
+  return useQuery({
+    queryKey: ['library', 'summary'],
+    queryFn: () => getClient().library.summary(),
+  });
+}
+
+export function useDays(view: View): UseQueryResult<DayCount[]> {
+  return useQuery({
+    queryKey: ['library', 'days', view],
+    queryFn: () => getClient().library.days(view),
+  });
+}
+
+/**
+ * A run's tiles, once read. Reads are cut by day rather than by place in the view, so that a new
+ * photo disturbs only its own day.
+ */
+export function useRunTiles(view: View, run: Run, columns: number): Tile[] {
+  const size = columns * ROWS_PER_READ;
+  const offset = run.offset - (run.offset % size);
+  const limit = Math.min(size, run.dayCount - offset);
+  const place = `${run.day} ${offset}`;
+  const { data } = useQuery({
+    queryKey: ['library', 'tiles', view, place, limit],
+    queryFn: () => getClient().library.tiles(view, { day: run.day, offset, limit }),
+    staleTime: Infinity,
+    // A growing day keeps its tiles meanwhile. A recycled row must not keep another day's.
+    placeholderData: (earlier, query) => (query?.queryKey[3] === place ? earlier : undefined),
+  });
+  return data?.slice(run.offset - offset, run.offset - offset + run.count) ?? [];
+}
+
+/** The stored items in a window of any size. Waiting tiles are not items yet. */
+export async function readIds(view: View, { day, offset, limit }: TileWindow): Promise<string[]> {
+  const ids: string[] = [];
+  for (let read = 0; read < limit; read += IDS_PER_READ) {
+    const window = { day, offset: offset + read, limit: Math.min(IDS_PER_READ, limit - read) };
+    for (const tile of await getClient().library.tiles(view, window))
+      if (!tile.waiting) ids.push(tile.id);
+  }
+  return ids;
+}
+
+export function useDayIds(
+  view: View,
+  { day, dayCount }: Run,
+  enabled: boolean,
+): string[] | undefined {
+  return useQuery({
+    queryKey: ['library', 'dayIds', view, day, dayCount],
+    queryFn: () => readIds(view, { day, offset: 0, limit: dayCount }),
+    enabled,
+  }).data;
+}
+
+export function useThumbnail({ id, previewId, localUri }: Tile): string | null {
+  const { data } = useQuery({
+    queryKey: ['thumbnail', id, previewId],
+    queryFn: async ({ signal }) => {
+      await new Promise((resume) => setTimeout(resume, THUMBNAIL_DELAY_MS));
+      return signal.aborted ? null : getClient().media.thumbnailUrl(id);
+    },
+    enabled: previewId !== null,
+    refetchInterval: ({ state }) => state.status === 'error' && THUMBNAIL_RETRY_MS,
+  });
+  return data ?? localUri;
+}

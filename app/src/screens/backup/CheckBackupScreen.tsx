@@ -1,0 +1,108 @@
+import { codeOf } from '@keepsake/core';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  ErrorBox,
+  Notice,
+  ProgressBar,
+  Screen,
+  SettingsGroup,
+  SettingsRow,
+  toastError,
+} from '../../components';
+import { formatBytes } from '../../lib/format';
+import { useSummary } from '../../lib/library/reads';
+import { getClient, useEngineEvent } from '../../state/engine';
+
+const NAMES_SHOWN = 100;
+
+function Running(): ReactElement {
+  const { t } = useTranslation('backup');
+  const [progress, setProgress] = useState<{ checked: number; total: number } | null>(null);
+  useEngineEvent('verify', setProgress);
+  // Leaving stops the check, rather than letting it download a whole library unseen.
+  useEffect(() => {
+    const { verify } = getClient();
+    return () => void verify.cancel().catch(() => undefined);
+  }, []);
+  return (
+    <EmptyState
+      icon="sync-outline"
+      title={t('check.running')}
+      message={progress ? t('check.progress', progress) : undefined}
+    >
+      <ProgressBar
+        value={progress ? progress.checked / progress.total : 0}
+        label={t('check.running')}
+      />
+    </EmptyState>
+  );
+}
+
+function Result({
+  checked,
+  damaged,
+}: {
+  checked: number;
+  damaged: { id: string; name: string }[];
+}): ReactElement {
+  const { t } = useTranslation('backup');
+  if (checked === 0) return <EmptyState icon="images-outline" title={t('check.nothing')} />;
+  if (damaged.length === 0)
+    return (
+      <EmptyState
+        icon="shield-checkmark"
+        title={t('check.intact')}
+        message={t('check.intactMessage', { count: checked })}
+      />
+    );
+  const more = damaged.length - NAMES_SHOWN;
+  return (
+    <>
+      <Notice
+        tone="bad"
+        title={t('check.damaged', { count: damaged.length })}
+        message={t('check.damagedMessage')}
+      />
+      <SettingsGroup note={more > 0 ? t('check.more', { count: more }) : undefined}>
+        {damaged.slice(0, NAMES_SHOWN).map(({ id, name }) => (
+          <SettingsRow key={id} icon="document-outline" title={name} />
+        ))}
+      </SettingsGroup>
+    </>
+  );
+}
+
+export default function CheckBackupScreen(): ReactElement {
+  const { t } = useTranslation('backup');
+  const size = formatBytes(useSummary().data?.usedBytes ?? 0);
+  const check = useMutation({ mutationFn: () => getClient().verify.run() });
+
+  const footer = check.isPending ? (
+    <Button
+      kind="secondary"
+      label={t('check.stop')}
+      onPress={() => void getClient().verify.cancel().catch(toastError)}
+    />
+  ) : (
+    <Button label={t(check.data ? 'check.again' : 'check.start')} onPress={check.mutate} />
+  );
+
+  return (
+    <Screen title={t('check.title')} footer={footer}>
+      {codeOf(check.error) !== 'cancelled' && <ErrorBox error={check.error} />}
+      {check.isPending && <Running />}
+      {check.data && <Result {...check.data} />}
+      {!check.isPending && !check.data && (
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t('check.intro')}
+          message={t('check.introMessage', { size })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import type { Tile, View as LibraryView } from '@keepsake/core';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Notice, Unread, toastError } from '../../components';
+import { AttentionBanner } from '../../components/backup/AttentionBanner';
+import { DropTarget } from '../../components/gallery/DropTarget';
+import { EmptyGallery } from '../../components/gallery/EmptyGallery';
+import { GalleryHeader } from '../../components/gallery/GalleryHeader';
+import { PhotoGrid } from '../../components/gallery/PhotoGrid';
+import { SelectionFooter, SelectionHeader } from '../../components/gallery/SelectionBars';
+import { useBackUpOnce } from '../../lib/backup/use-back-up-once';
+import { onDismiss } from '../../lib/dismiss';
+import { useDays, useSummary } from '../../lib/library/reads';
+import { createSelection } from '../../lib/library/selection';
+import { AreasContext } from '../../navigation/areas-context';
+import { canPick, pickFiles } from '../../platform/picker';
+import { useBackupStatus } from '../../state/engine';
+import { usePreferences } from '../../state/preferences';
+import { space, themed } from '../../theme';
+
+const view: LibraryView = { name: 'gallery' };
+
+/** On a phone, signing in leads once to the permission request and the backup folders. */
+function useFirstSetUp(): void {
+  const navigation = useNavigation();
+  const off = useBackupStatus((status) => status?.phase.name === 'off');
+  useEffect(() => {
+    if (canPick || !off || usePreferences.getState().setUpOffered) return;
+    usePreferences.setState({ setUpOffered: true });
+    navigation.navigate('BackupFolders');
+  }, [navigation, off]);
+}
+
+function UnreadableRecords(): ReactElement | null {
+  const { t } = useTranslation('gallery');
+  const styles = useStyles();
+  const count = useSummary().data?.unreadableRecords;
+  if (!count) return null;
+  return (
+    <View style={styles.banner}>
+      <Notice tone="bad" message={t('unreadable', { count })} />
+    </View>
+  );
+}
+
+export default function GalleryScreen(): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const days = useDays(view);
+  const [selection] = useState(() => createSelection(view));
+  const selecting = useStore(selection, (state) => state.active);
+  const actions = useContext(AreasContext).flatMap((area) => area.selectionActions ?? []);
+  const backUpOnce = useBackUpOnce();
+  useFirstSetUp();
+
+  useEffect(() => {
+    navigation.setOptions({ tabBarStyle: selecting ? { display: 'none' } : undefined });
+  }, [navigation, selecting]);
+  useFocusEffect(
+    useCallback(
+      () => (selecting ? onDismiss(selection.getState().end) : undefined),
+      [selecting, selection],
+    ),
+  );
+
+  const open = useCallback(
+    (tile: Tile, index: number) =>
+      navigation.navigate('ItemViewer', { view, itemId: tile.id, index }),
+    [navigation],
+  );
+  const add = useCallback(
+    async (picked: { id: string; name: string } | null) => {
+      // The user chose these very files, so one that was deleted comes back.
+      if (picked)
+        await backUpOnce({ folders: [{ id: picked.id, name: picked.name }], includeDeleted: true });
+    },
+    [backUpOnce],
+  );
+  const pick = canPick ? (): void => void pickFiles().then(add).catch(toastError) : undefined;
+  const filled = !!days.data?.length;
+
+  return (
+    <SafeAreaView role="main" edges={['top']} style={styles.page}>
+      {selecting ? (
+        <SelectionHeader selection={selection} actions={actions} />
+      ) : (
+        <GalleryHeader filled={filled} onAdd={pick} onSelect={selection.getState().begin} />
+      )}
+      <AttentionBanner style={styles.banner} />
+      <UnreadableRecords />
+      {!days.data && <Unread query={days} />}
+      {days.data &&
+        (filled ? (
+          <PhotoGrid view={view} days={days.data} selection={selection} onOpen={open} />
+        ) : (
+          <EmptyGallery onAdd={pick} />
+        ))}
+      {selecting && <SelectionFooter selection={selection} actions={actions} />}
+      <DropTarget onDropped={add} />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  banner: { marginHorizontal: space.lg, marginBottom: space.sm },
+}));
