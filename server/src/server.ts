@@ -1,13 +1,16 @@
 import type { AddressInfo } from 'node:net';
 import { ping, type Route } from '@keepsake/protocol';
 import type { FastifyInstance } from 'fastify';
-import { accountJobs, authenticate, registerAccountRoutes, signUpMode } from './account/index.ts';
+import { authenticate, registerAccountRoutes, signUpMode } from './account/index.ts';
 import { createApp } from './http/app.ts';
 import { openApiDocument } from './http/openapi.ts';
 import { Router } from './http/router.ts';
+import { allJobs } from './jobs/all-jobs.ts';
 import { Scheduler } from './jobs/scheduler.ts';
+import { registerLibraryRoutes } from './library/routes.ts';
 import { openServices, type Overrides, type Services } from './services.ts';
 import { SettingError, parseSettings, type Settings, type SettingsInput } from './settings.ts';
+import { registerTransferRoutes } from './transfer/routes.ts';
 
 const API_VERSION = 1;
 /** How long requests under way may take to finish when the server stops. */
@@ -32,7 +35,7 @@ export interface ServerOverrides extends Overrides {
 function addRoutes(app: FastifyInstance, services: Services): Route[] {
   const router = new Router(app, {
     authenticate: (token) => authenticate(services, token),
-    durable: services.database.durable,
+    durable: services.durable,
   });
   router.addPublic(ping, async () => ({
     service: 'keepsake' as const,
@@ -42,6 +45,8 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
     canPurchase: services.settings.publicUrl === null,
   }));
   registerAccountRoutes(router, services);
+  registerLibraryRoutes(router, services);
+  registerTransferRoutes(router, services);
 
   let document: object | undefined;
   app.get('/api/openapi.json', () => (document ??= openApiDocument(router.routes, API_VERSION)));
@@ -76,11 +81,11 @@ export async function startServer(
     const app = await createApp(services);
     overrides.prepare?.(app);
     const routes = addRoutes(app, services);
-    const scheduler = new Scheduler(services, accountJobs(services));
+    const scheduler = new Scheduler(services, allJobs(services));
     const url = await listen(app, services.settings);
     if (!overrides.manualJobs) scheduler.start();
     const close = async (): Promise<void> => {
-      await Promise.all([stopListening(app), scheduler.stop()]);
+      await Promise.all([stopListening(app), scheduler.stop(), services.upkeep.stop()]);
       await services.close();
     };
     return { url, routes, services, scheduler, close };

@@ -7,6 +7,9 @@ import { migrate } from './database/migrate.ts';
 import { openDatabase } from './database/open.ts';
 import { migrations } from './database/tables.ts';
 import { SettingError, type Settings } from './settings.ts';
+import { Locations, locationsOf } from './storage/locations.ts';
+import type { StorageContext } from './storage/objects.ts';
+import { Upkeep } from './storage/upkeep.ts';
 
 /** Parts that a test or an embedding program supplies itself. */
 export interface Overrides {
@@ -16,8 +19,9 @@ export interface Overrides {
 }
 
 /** All that the server and the admin commands stand on. */
-export interface Services extends Context {
+export interface Services extends Context, StorageContext {
   database: Database;
+  upkeep: Upkeep;
   close(): Promise<void>;
 }
 
@@ -32,7 +36,16 @@ export async function openServices(
   const database = overrides.database ?? (await openDatabase(settings, log));
   try {
     await migrate(database.db, migrations);
-    return { db: database.db, database, clock, log, settings, close: () => database.close() };
+    const context = { db: database.db, clock, log, settings };
+    const locations = new Locations(context, locationsOf(settings));
+    await locations.open();
+    const storage = { ...context, locations, durable: database.durable };
+    const upkeep = new Upkeep(storage);
+    const close = async (): Promise<void> => {
+      await upkeep.stop();
+      await database.close();
+    };
+    return { ...storage, database, upkeep, close };
   } catch (error) {
     await database.close();
     throw error;

@@ -1,9 +1,20 @@
 import type { Kysely } from 'kysely';
 import { accountMigrations, type AccountTables } from '../account/schema.ts';
 import { jobMigrations, type JobTables } from '../jobs/schema.ts';
+import { libraryMigrations, type LibraryTables } from '../library/schema.ts';
+import { quotaMigrations, type QuotaTables } from '../quota/schema.ts';
+import { recoveryMigrations, type RecoveryTables } from '../recovery/schema.ts';
+import { storageMigrations, type StorageTables } from '../storage/schema.ts';
+import { transferMigrations, type TransferTables } from '../transfer/schema.ts';
 import type { Migrations } from './migrate.ts';
 
-export type Tables = AccountTables & JobTables;
+export type Tables = AccountTables &
+  JobTables &
+  QuotaTables &
+  LibraryTables &
+  StorageTables &
+  TransferTables &
+  RecoveryTables;
 
 /**
  * Every query serves SQLite and PostgreSQL alike: flags are 0 or 1, and times are `bigint`
@@ -11,4 +22,12 @@ export type Tables = AccountTables & JobTables;
  */
 export type Db = Kysely<Tables>;
 
-export const migrations: Migrations[] = [accountMigrations, jobMigrations];
+export const migrations: Migrations[] = [
+  accountMigrations,
+  jobMigrations,
+  quotaMigrations,
+  libraryMigrations,
+  storageMigrations,
+  transferMigrations,
+  recoveryMigrations,
+];

@@ -57,8 +57,8 @@ export async function createApp({
   });
   await app.register(cors, {
     // A server meant for this machine alone takes no calls from the sites that its owner visits.
-    origin: (origin = '', answer) =>
-      answer(null, settings.publicUrl !== null || isLoopback(URL.parse(origin)?.hostname ?? '')),
+    origin: async (origin: string | undefined) =>
+      settings.publicUrl !== null || isLoopback(URL.parse(origin ?? '')?.hostname ?? ''),
     methods: ['GET', 'POST'],
     allowedHeaders: ['authorization', 'content-type'],
     maxAge: 7200,

@@ -31,7 +31,8 @@ export type Call<R extends Route> = PublicCall<R> & Caller;
 
 export interface Download<R extends Route> {
   header: OutputOf<R>;
-  content: Uint8Array[];
+  length: number;
+  content: Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 }
 
 export interface RouterOptions {
@@ -49,6 +50,14 @@ async function readFrameHeader(body: BodyReader): Promise<unknown> {
   const length = prefix.readUInt32BE();
   if (length > MAX_JSON_BYTES) throw new KeepsakeError('request_too_large');
   return splitFrame(Buffer.concat([prefix, ...(await body.take(length))])).header;
+}
+
+async function* joinFrame(
+  head: Uint8Array,
+  content: Download<Route>['content'],
+): AsyncGenerator<Uint8Array> {
+  yield head;
+  yield* content;
 }
 
 /** Joins the routes of `protocol` to their handlers: access, input and output are checked here. */
@@ -109,11 +118,10 @@ export class Router {
         if (reply.raw.destroyed) resolve();
         else reply.raw.once('close', resolve);
       });
-      const { header, content } = await handle(this.call(route, request), sent);
-      const parts = [frameHead(header), ...content];
-      const length = parts.reduce((sum, part) => sum + part.length, 0);
-      void reply.type(FRAME_TYPE).header('content-length', length);
-      return Readable.from(parts);
+      const { header, length, content } = await handle(this.call(route, request), sent);
+      const head = frameHead(header);
+      void reply.type(FRAME_TYPE).header('content-length', head.length + length);
+      return Readable.from(joinFrame(head, content), { objectMode: false });
     });
   }
 

@@ -3,13 +3,16 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Route } from '@keepsake/protocol';
 import type { FastifyInstance } from 'fastify';
+import { accountIdOf } from '../admin/accounts.ts';
 import { openMemoryDatabase } from '../database/sqlite.ts';
+import { setQuota } from '../quota/quota.ts';
 import { startServer, type Server } from '../server.ts';
 import type { Services } from '../services.ts';
 import type { SettingsInput } from '../settings.ts';
 import { TestClock } from './clock.ts';
 import { Faults } from './faults.ts';
 import { recordRequests, type RecordedRequest } from './requests.ts';
+import { damageFile, objectFiles } from './stored-bytes.ts';
 
 export type { ActiveFault, Fault } from './faults.ts';
 
@@ -30,6 +33,12 @@ export interface StandIn {
   /** Every line of the log, at its most talkative level. */
   logs: string[];
   readonly context: Services;
+  /** Null returns the account to the free quota. */
+  setQuota(email: string, bytes: number | null): Promise<void>;
+  /** Flips a bit in one stored chunk of a file. */
+  damageFile(fileId: string, chunk?: number): Promise<void>;
+  /** The path of every stored object. */
+  objectFiles(): Promise<string[]>;
   /** Runs every job once, due or not. Nothing runs by itself. */
   runJobs(): Promise<void>;
   /** Cuts all connections and stops listening, until `restart`. */
@@ -92,6 +101,12 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
     get context() {
       return server.services;
     },
+    async setQuota(email, bytes) {
+      const { db } = server.services;
+      await setQuota(db, await accountIdOf(db, email), bytes);
+    },
+    damageFile: (fileId, chunk) => damageFile(server.services, fileId, { chunk }),
+    objectFiles: () => objectFiles(server.services),
     runJobs: () => server.scheduler.runAll(),
     stop,
     async restart(changes) {

@@ -1,0 +1,34 @@
+import { accountJobs } from '../account/index.ts';
+import { DAY, HOUR, MINUTE } from '../clock.ts';
+import { purgeOldTrash } from '../library/purge.ts';
+import { isCleanUpSuspended } from '../recovery/state.ts';
+import type { Services } from '../services.ts';
+import { removeOrphans } from '../storage/orphans.ts';
+import { dropAbandonedUploads } from '../transfer/open-uploads.ts';
+import type { Job } from './job.ts';
+
+/** The jobs that delete. A restored server holds back those that trust its records. */
+export function cleanUpJobs(services: Services): Job[] {
+  const unlessRestored =
+    (run: Job['run']): Job['run'] =>
+    async (signal) =>
+      (await isCleanUpSuspended(services)) || run(signal);
+  return [
+    {
+      name: 'trash',
+      everyMs: HOUR,
+      run: unlessRestored((signal) => purgeOldTrash(services, signal)),
+    },
+    { name: 'uploads', everyMs: HOUR, run: unlessRestored(() => dropAbandonedUploads(services)) },
+    { name: 'upkeep', everyMs: MINUTE / 2, run: () => services.upkeep.run() },
+    {
+      name: 'orphans',
+      everyMs: DAY,
+      run: unlessRestored((signal) => removeOrphans(services, signal)),
+    },
+  ];
+}
+
+export function allJobs(services: Services): Job[] {
+  return [...accountJobs(services), ...cleanUpJobs(services)];
+}

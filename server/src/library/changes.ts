@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import { batches, forIds } from '../database/batches.ts';
+import type { Db } from '../database/tables.ts';
+
+export interface Change {
+  collectionId: string;
+  itemIds: Iterable<string>;
+  /** How many of the items have never had an entry in this collection. */
+  added?: number;
+  removed?: boolean;
+}
+
+/**
+ * Gives each entry a new timestamp, so that devices fetch it again. The collection's row stays
+ * locked until the commit, so timestamps rise in the order of commits and a cursor misses nothing.
+ */
+export async function recordChange(tx: Db, now: number, change: Change): Promise<void> {
+  const { collectionId, added = 0 } = change;
+  const itemIds = [...new Set(change.itemIds)];
+  if (itemIds.length === 0) return;
+
+  const { changed_at: last } = await tx
+    .updateTable('collections')
+    .set((row) => ({
+      changed_at: sql`case when changed_at > ${now} then changed_at else ${now} end + ${itemIds.length}`,
+      entry_count: row('entry_count', '+', added),
+    }))
+    .where('id', '=', collectionId)
+    .returning('changed_at')
+    .executeTakeFirstOrThrow();
+
+  const entries = itemIds.map((itemId, index) => ({
+    collection_id: collectionId,
+    item_id: itemId,
+    changed_at: last - itemIds.length + index + 1,
+    removed: change.removed ? (1 as const) : (0 as const),
+  }));
+  for (const batch of batches(entries)) {
+    await tx
+      .insertInto('entries')
+      .values(batch)
+      .onConflict((listed) =>
+        listed.columns(['item_id', 'collection_id']).doUpdateSet((row) => ({
+          changed_at: row.ref('excluded.changed_at'),
+          removed: row.ref('excluded.removed'),
+        })),
+      )
+      .execute();
+  }
+}
+
+export interface EntryKey {
+  collection_id: string;
+  item_id: string;
+  removed: number;
+}
+
+/** The items' entries in every collection. */
+export function entriesOf(db: Db, itemIds: string[]): Promise<EntryKey[]> {
+  return forIds(itemIds, (batch) =>
+    db
+      .selectFrom('entries')
+      .select(['collection_id', 'item_id', 'removed'])
+      .where('item_id', 'in', batch),
+  );
+}

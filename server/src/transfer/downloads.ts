@@ -1,0 +1,103 @@
+import {
+  KeepsakeError,
+  MAX_CONTENT_BYTES,
+  chunkCount,
+  sealedLength,
+  splitRun,
+  type InputOf,
+  type readFiles,
+} from '@keepsake/protocol';
+import pLimit from 'p-limit';
+import type { Download } from '../http/router.ts';
+import { readableFiles } from '../library/access.ts';
+import { Allowance } from '../storage/allowance.ts';
+import type { StorageContext } from '../storage/objects.ts';
+import { chunksOf, clip, piecesNear, type Chunk } from '../storage/pieces.ts';
+import { readChunks } from '../storage/reader.ts';
+
+const MIB = 1024 * 1024;
+/** Replies that wait in memory for their devices. */
+const WAITING_BYTES = 64 * MIB;
+const LARGE_READS_AT_ONCE = 4;
+const SMALL_READS_AT_ONCE = 16;
+
+type FileRun = InputOf<typeof readFiles>['runs'][number];
+type Reply = Download<typeof readFiles>;
+
+export class Downloads {
+  private readonly context: StorageContext;
+  private readonly waiting = new Allowance(WAITING_BYTES);
+  // Apart, so that previews never queue behind videos.
+  private readonly largeReads = pLimit(LARGE_READS_AT_ONCE);
+  private readonly smallReads = pLimit(SMALL_READS_AT_ONCE);
+
+  constructor(context: StorageContext) {
+    this.context = context;
+  }
+
+  /** `sent` resolves once the reply has left. */
+  async read(accountId: string, runs: FileRun[], sent: Promise<void>): Promise<Reply> {
+    const lengths = await this.lengthsOf(accountId, runs);
+    const total = lengths.reduce((sum, length) => sum + length, 0);
+    if (total > MAX_CONTENT_BYTES) throw new KeepsakeError('request_too_large');
+
+    const found = runs.filter((_, index) => lengths[index]);
+    const turn = total > MIB ? this.largeReads : this.smallReads;
+    const intact = await turn(() => this.readRuns(found));
+    const states = runs.map((run, index) => {
+      if (intact.has(run)) return { state: 'ok' as const, length: lengths[index]! };
+      return { state: lengths[index] ? ('damaged' as const) : ('not_found' as const), length: 0 };
+    });
+
+    const good = found.filter((run) => intact.has(run));
+    const release = this.waiting.take(total);
+    if (release) void sent.then(release);
+    return {
+      header: { runs: states },
+      length: states.reduce((sum, run) => sum + run.length, 0),
+      // Slow devices must not fill the memory. Past the allowance, each chunk is read again.
+      content: release ? good.flatMap((run) => intact.get(run)!) : this.trickle(good),
+    };
+  }
+
+  /** Zero for a run that the caller cannot have. */
+  private async lengthsOf(accountId: string, runs: FileRun[]): Promise<number[]> {
+    const ids = runs.map((run) => run.fileId);
+    const files = await readableFiles(this.context.db, accountId, ids);
+    return runs.map((run) => {
+      const size = files.get(run.fileId)?.size ?? 0;
+      return run.first + run.count <= chunkCount(size) ? sealedLength(size, run) : 0;
+    });
+  }
+
+  private async readRuns(runs: FileRun[]): Promise<Map<FileRun, Buffer[]>> {
+    const intact = await this.attempt(runs).catch(() => new Map<FileRun, Buffer[]>());
+    // A rewrite may have moved the bytes between our look-up and our read.
+    const again = await this.attempt(runs.filter((run) => !intact.has(run)));
+    return new Map([...intact, ...again]);
+  }
+
+  private async attempt(runs: FileRun[]): Promise<Map<FileRun, Buffer[]>> {
+    const pieces = await piecesNear(this.context.db, runs);
+    const places = runs.map((run): Chunk[] =>
+      (pieces.get(run.fileId) ?? []).flatMap((piece) => clip(piece, run) ?? []).flatMap(chunksOf),
+    );
+    const bytes = await readChunks(this.context, places.flat());
+    const intact = new Map<FileRun, Buffer[]>();
+    runs.forEach((run, index) => {
+      const parts = places[index]!.flatMap((chunk) => bytes.get(chunk) ?? []);
+      if (parts.length === run.count) intact.set(run, parts);
+    });
+    return intact;
+  }
+
+  private async *trickle(runs: FileRun[]): AsyncGenerator<Buffer> {
+    for (const { fileId, ...run } of runs) {
+      for (const chunk of splitRun(run, 1)) {
+        const [parts] = (await this.readRuns([{ fileId, ...chunk }])).values();
+        if (!parts) throw new KeepsakeError('storage_unavailable');
+        yield* parts;
+      }
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import type { InputOf, sendUploads } from '@keepsake/protocol';
+import { byId, forIds } from '../database/batches.ts';
+import type { Db } from '../database/tables.ts';
+import { libraryIdOf } from '../library/access.ts';
+import { piecesNear } from '../storage/pieces.ts';
+import type { PieceRow } from '../storage/schema.ts';
+import type { UploadRow } from './schema.ts';
+
+export type UploadRequest = InputOf<typeof sendUploads>;
+
+export interface KnownItem {
+  /** The caller's, and not purged. */
+  attachable: boolean;
+  files: number;
+  previews: number;
+}
+
+/** All that the database holds about what one request names. Other accounts' rows are included. */
+export interface Known {
+  libraryId: string | undefined;
+  openCount: number;
+  uploads: Map<string, UploadRow>;
+  /** By their own ids, and by those of the uploads that repaired them. */
+  files: Map<string, { id: string; owner_id: string; size: number }>;
+  pieces: Map<string, PieceRow[]>;
+  /** From each of the caller's hashes to its item. */
+  hashes: Map<string, string>;
+  items: Map<string, KnownItem>;
+}
+
+export function namedIds({ create, runs, complete }: UploadRequest): string[] {
+  return [...new Set([...create, ...runs, ...complete].map(({ id }) => id))];
+}
+
+async function knownFiles(tx: Db, ids: string[]): Promise<Known['files']> {
+  const files = tx.selectFrom('files').select(['id', 'owner_id', 'size', 'repair_id']);
+  const repaired = await forIds(ids, (batch) => files.where('repair_id', 'in', batch));
+  return new Map([
+    ...repaired.map((file) => [file.repair_id!, file] as const),
+    ...byId(await forIds(ids, (batch) => files.where('id', 'in', batch))),
+  ]);
+}
+
+async function knownItems(tx: Db, accountId: string, ids: string[]): Promise<Known['items']> {
+  const rows = await forIds(ids, (batch) =>
+    tx
+      .selectFrom('items')
+      .leftJoin('files', 'files.item_id', 'items.id')
+      .select(['items.id', 'items.owner_id', 'files.kind'])
+      .where('items.id', 'in', batch),
+  );
+  const items: Known['items'] = new Map();
+  for (const [id, files] of Map.groupBy(rows, (row) => row.id)) {
+    items.set(id, {
+      // Only a purged item has no file.
+      attachable: files[0]!.owner_id === accountId && files[0]!.kind !== null,
+      files: files.length,
+      previews: files.filter((file) => file.kind === 'preview').length,
+    });
+  }
+  return items;
+}
+
+async function countOpen(tx: Db, accountId: string): Promise<number> {
+  const { count } = await tx
+    .selectFrom('uploads')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('owner_id', '=', accountId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function loadKnown(tx: Db, accountId: string, request: UploadRequest): Promise<Known> {
+  const ids = namedIds(request);
+  const uploads = byId(
+    await forIds(ids, (batch) => tx.selectFrom('uploads').selectAll().where('id', 'in', batch)),
+  );
+  const repairs = request.create.flatMap((start) => start.repairs ?? []);
+  const resumed = request.runs.filter(({ id }) => uploads.get(id)?.received);
+  const newFiles = request.complete.flatMap((end) => end.file ?? []);
+  const hashes = await forIds(
+    newFiles.map((file) => file.hash),
+    (batch) =>
+      tx
+        .selectFrom('files')
+        .select(['hash', 'item_id'])
+        .where('owner_id', '=', accountId)
+        .where('hash', 'in', batch),
+  );
+  return {
+    libraryId: newFiles.length > 0 ? await libraryIdOf(tx, accountId) : undefined,
+    openCount: request.create.length > 0 ? await countOpen(tx, accountId) : 0,
+    uploads,
+    files: await knownFiles(tx, [...ids.filter((id) => !uploads.has(id)), ...repairs]),
+    pieces: await piecesNear(
+      tx,
+      resumed.map((run) => ({ ...run, fileId: run.id })),
+    ),
+    hashes: new Map(hashes.map((file) => [file.hash, file.item_id])),
+    items: await knownItems(
+      tx,
+      accountId,
+      newFiles.map((file) => file.itemId),
+    ),
+  };
+}

@@ -1,0 +1,97 @@
+import type { OutputOf, sendUploads } from '@keepsake/protocol';
+import type { Context } from '../context.ts';
+import { batches, forIds, insertAll } from '../database/batches.ts';
+import type { Db } from '../database/tables.ts';
+import { recordChange } from '../library/changes.ts';
+import { charge, usageOf, withAccount } from '../quota/quota.ts';
+import type { Locations } from '../storage/locations.ts';
+import { commitObject } from '../storage/objects.ts';
+import { dropPieces } from '../storage/pieces.ts';
+import type { Received } from './intake.ts';
+import { loadKnown, namedIds, type Known, type UploadRequest } from './known.ts';
+import type { UploadRow } from './schema.ts';
+import { UploadPlan } from './upload-plan.ts';
+
+async function saveUploads(
+  tx: Db,
+  accountId: string,
+  known: Known,
+  plan: UploadPlan,
+): Promise<void> {
+  const closed = [...known.uploads.values()]
+    .filter(({ id, owner_id }) => owner_id === accountId && !plan.open.has(id))
+    .map(({ id }) => id);
+  await forIds(closed, (batch) => tx.deleteFrom('uploads').where('id', 'in', batch));
+  await dropPieces(
+    tx,
+    closed.filter((id) => plan.dropped.has(id)),
+  );
+  for (const batch of batches(plan.open.values())) {
+    await tx
+      .insertInto('uploads')
+      .values(batch)
+      .onConflict((open) =>
+        open.column('id').doUpdateSet(({ ref }) => ({
+          received: ref('excluded.received'),
+          touched_at: ref('excluded.touched_at'),
+        })),
+      )
+      .execute();
+  }
+}
+
+async function swapContent(tx: Db, { id, repairs }: UploadRow): Promise<void> {
+  await dropPieces(tx, [repairs!]);
+  await tx.updateTable('pieces').set({ file_id: repairs! }).where('file_id', '=', id).execute();
+  await tx.updateTable('files').set({ repair_id: id }).where('id', '=', repairs).execute();
+}
+
+export interface Applied extends OutputOf<typeof sendUploads> {
+  /** Whether bytes were stored or freed that upkeep has to remove. */
+  leftStale: boolean;
+}
+
+/** Applies a request whose content is already durable, in one transaction. */
+export function applyUploads(
+  context: Pick<Context, 'db' | 'clock' | 'settings'> & { locations: Locations },
+  accountId: string,
+  request: UploadRequest,
+  received: Received | null,
+): Promise<Applied> {
+  return withAccount(context.db, accountId, async (tx, quota) => {
+    const now = context.clock.now();
+    const before = usageOf(quota, context.settings);
+    const known = await loadKnown(tx, accountId, request);
+    const plan = new UploadPlan(accountId, now, before, known);
+    for (const start of request.create) plan.create(start);
+    for (const piece of received?.pieces ?? []) plan.receive(piece);
+    for (const end of request.complete) plan.complete(end);
+
+    const { pieces, usage } = plan;
+    const keptBytes = pieces.reduce((sum, piece) => sum + piece.length, 0);
+    if (received) await commitObject(tx, context.locations, received.draft, keptBytes);
+    await insertAll(tx, 'pieces', pieces);
+    await saveUploads(tx, accountId, known, plan);
+    await insertAll(tx, 'items', plan.items);
+    await insertAll(tx, 'files', plan.files);
+    for (const repair of plan.repairs) await swapContent(tx, repair);
+    if (known.libraryId) {
+      await recordChange(tx, now, {
+        collectionId: known.libraryId,
+        itemIds: plan.files.map((file) => file.item_id),
+        added: plan.items.length,
+      });
+    }
+    await charge(tx, accountId, {
+      used: usage.usedBytes - before.usedBytes,
+      reserved: usage.reservedBytes - before.reservedBytes,
+    });
+
+    const unkeptBytes = (received?.draft.size ?? 0) - keptBytes;
+    return {
+      results: namedIds(request).map((id) => plan.resultFor(id)),
+      usage,
+      leftStale: unkeptBytes > 0 || plan.dropped.size > 0 || plan.repairs.length > 0,
+    };
+  });
+}

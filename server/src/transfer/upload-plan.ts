@@ -1,0 +1,170 @@
+import {
+  KeepsakeError,
+  MAX_FILES_PER_ITEM,
+  MAX_FILE_BYTES,
+  MAX_OPEN_UPLOADS,
+  MAX_PREVIEWS_PER_ITEM,
+  MAX_PREVIEW_BYTES,
+  chunkCount,
+  sealedLength,
+  type NewFile,
+  type UploadEnd,
+  type UploadResult,
+  type UploadStart,
+  type Usage,
+} from '@keepsake/protocol';
+import { itemRow } from '../library/items.ts';
+import type { FileRow, ItemRow } from '../library/schema.ts';
+import { chargedBytes } from '../quota/quota.ts';
+import { uncovered } from '../storage/pieces.ts';
+import type { PieceRow } from '../storage/schema.ts';
+import type { Known } from './known.ts';
+import type { UploadRow } from './schema.ts';
+
+type Refusal = Extract<UploadResult, { state: 'refused' }>['error'];
+
+/** The rules of uploading. It works out in memory what one request changes, and touches nothing. */
+export class UploadPlan {
+  readonly usage: Usage;
+  /** The named uploads that stay open. */
+  readonly open = new Map<string, UploadRow>();
+  /** Uploads whose content is thrown away. */
+  readonly dropped = new Set<string>();
+  readonly items: ItemRow[] = [];
+  readonly files: FileRow[] = [];
+  readonly repairs: UploadRow[] = [];
+
+  private readonly accountId: string;
+  private readonly now: number;
+  private readonly known: Known;
+  private readonly results = new Map<string, UploadResult>();
+  private readonly arrived: PieceRow[] = [];
+
+  constructor(accountId: string, now: number, usage: Usage, known: Known) {
+    this.accountId = accountId;
+    this.now = now;
+    this.usage = { ...usage };
+    this.known = known;
+    for (const upload of known.uploads.values()) {
+      if (upload.owner_id === accountId) this.open.set(upload.id, { ...upload });
+    }
+  }
+
+  /** The new pieces that are kept. */
+  get pieces(): PieceRow[] {
+    return this.arrived.filter((piece) => !this.dropped.has(piece.file_id));
+  }
+
+  resultFor(id: string): UploadResult {
+    const result = this.results.get(id);
+    if (result) return result;
+    if (this.open.has(id)) return { id, state: 'open' };
+    if (this.known.files.get(id)?.owner_id === this.accountId) return { id, state: 'stored' };
+    return { id, state: 'refused', error: 'not_found' };
+  }
+
+  create(start: UploadStart): void {
+    const { id, kind, size, repairs = null } = start;
+    if ((kind === 'repair') !== (repairs !== null)) {
+      throw new KeepsakeError('bad_request', { field: 'create' });
+    }
+    const { uploads, files } = this.known;
+    if (uploads.has(id) || files.has(id) || this.open.has(id) || this.results.has(id)) return;
+    const error = this.whyNotCreate(start);
+    if (error) return this.refuse(id, error);
+    const owner_id = this.accountId;
+    this.open.set(id, { id, owner_id, kind, size, repairs, received: 0, touched_at: this.now });
+    this.usage.reservedBytes += chargedBytes(start);
+  }
+
+  receive(piece: PieceRow): void {
+    const upload = this.open.get(piece.file_id);
+    if (!upload) return;
+    const fits = piece.first + piece.count <= chunkCount(upload.size);
+    if (!fits || piece.length !== sealedLength(upload.size, piece)) {
+      throw new KeepsakeError('bad_request', { field: 'runs' });
+    }
+    const held = this.known.pieces.get(upload.id) ?? [];
+    const fresh = uncovered(piece, held);
+    this.known.pieces.set(upload.id, [...held, ...fresh]);
+    this.arrived.push(...fresh);
+    for (const { count } of fresh) upload.received += count;
+    upload.touched_at = this.now;
+  }
+
+  complete({ id, file }: UploadEnd): void {
+    if (this.resultFor(id).state === 'stored') return;
+    const upload = this.open.get(id);
+    if (
+      upload &&
+      ((upload.kind === 'repair') === !!file || (upload.kind === 'preview' && file?.item))
+    ) {
+      throw new KeepsakeError('bad_request', { field: 'complete' });
+    }
+
+    // Before all else, so that a duplicate is linked at full quota, and when a request repeats.
+    const itemId = file && this.known.hashes.get(file.hash);
+    if (itemId) return this.drop({ id, state: 'duplicate', itemId });
+    if (!upload) return;
+    const error = file && this.whyNotStore(upload, file);
+    if (error) return this.drop({ id, state: 'refused', error });
+    if (upload.received < chunkCount(upload.size)) return this.refuse(id, 'incomplete_upload');
+
+    this.close(upload);
+    this.results.set(id, { id, state: 'stored' });
+    if (file) this.store(upload, file);
+    else this.repairs.push(upload);
+  }
+
+  private whyNotCreate(start: UploadStart): Refusal | undefined {
+    const { kind, size, repairs } = start;
+    if (size > (kind === 'preview' ? MAX_PREVIEW_BYTES : MAX_FILE_BYTES)) return 'file_too_large';
+    if (repairs) {
+      const target = this.known.files.get(repairs);
+      const same = target?.id === repairs && target.size === size;
+      if (!same || target.owner_id !== this.accountId) return 'not_found';
+    }
+    const { usedBytes, reservedBytes, quotaBytes } = this.usage;
+    if (kind === 'content' && usedBytes + reservedBytes + size > quotaBytes)
+      return 'quota_exceeded';
+    return this.known.openCount >= MAX_OPEN_UPLOADS ? 'limit_reached' : undefined;
+  }
+
+  private whyNotStore({ kind }: UploadRow, file: NewFile): Refusal | undefined {
+    const item = this.known.items.get(file.itemId);
+    if (file.item) return item || !this.known.libraryId ? 'not_found' : undefined;
+    if (!item?.attachable) return 'not_found';
+    const previewsFull = kind === 'preview' && item.previews >= MAX_PREVIEWS_PER_ITEM;
+    return previewsFull || item.files >= MAX_FILES_PER_ITEM ? 'limit_reached' : undefined;
+  }
+
+  private store(upload: UploadRow, { itemId, item: state, ...sealed }: NewFile): void {
+    if (state) this.items.push(itemRow(itemId, this.accountId, state, this.now));
+    const { id, owner_id, size } = upload;
+    const kind = upload.kind === 'preview' ? 'preview' : 'content';
+    this.files.push({ id, owner_id, size, kind, item_id: itemId, repair_id: null, ...sealed });
+    this.usage.usedBytes += chargedBytes(upload);
+
+    const { files = 0, previews = 0 } = this.known.items.get(itemId) ?? {};
+    const counts = { files: files + 1, previews: previews + Number(kind === 'preview') };
+    this.known.items.set(itemId, { attachable: true, ...counts });
+    this.known.hashes.set(sealed.hash, itemId);
+  }
+
+  private refuse(id: string, error: Refusal): void {
+    this.results.set(id, { id, state: 'refused', error });
+  }
+
+  private drop(result: UploadResult): void {
+    this.results.set(result.id, result);
+    const upload = this.open.get(result.id);
+    if (!upload) return;
+    this.close(upload);
+    this.dropped.add(upload.id);
+  }
+
+  private close(upload: UploadRow): void {
+    this.open.delete(upload.id);
+    this.usage.reservedBytes -= chargedBytes(upload);
+  }
+}
