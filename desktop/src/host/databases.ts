@@ -7,6 +7,20 @@ import { onDisk, openSqlite } from './sqlite.ts';
 const MOST_STATEMENTS = 500;
 const CACHE_KIB = 32 * 1024;
 
+type Bound = SqlValue[] | Record<number, SqlValue>;
+
+interface Prepared {
+  statement: Statement<[Bound], Record<string, unknown>>;
+  bind(values: SqlValue[]): Bound;
+}
+
+/** better-sqlite3 takes `?1` for a name, where SQLite itself takes it for a position. */
+function byNumber(values: SqlValue[]): Bound {
+  const bound: Record<number, SqlValue> = {};
+  values.forEach((value, index) => (bound[index + 1] = value));
+  return bound;
+}
+
 /** A `Buffer`'s `slice` does not copy, so the engine is given plain arrays. */
 function withPlainBlobs(rows: Record<string, unknown>[]): unknown[] {
   for (const row of rows) {
@@ -27,24 +41,31 @@ function openDatabase(path: string): Database {
   db.pragma('synchronous = NORMAL');
   db.pragma(`cache_size = -${CACHE_KIB}`);
 
-  const statements = new Map<string, Statement<[SqlValue[]], Record<string, unknown>>>();
-  function prepared(sql: string): Statement<[SqlValue[]], Record<string, unknown>> {
+  const statements = new Map<string, Prepared>();
+  function prepared(sql: string): Prepared {
     if (!statements.has(sql)) {
       if (statements.size >= MOST_STATEMENTS) statements.clear();
-      statements.set(sql, db.prepare<[SqlValue[]], Record<string, unknown>>(sql));
+      statements.set(sql, {
+        statement: db.prepare<[Bound], Record<string, unknown>>(sql),
+        bind: /\?\d/.test(sql) ? byNumber : (values) => values,
+      });
     }
     return statements.get(sql)!;
   }
 
   const transaction = db.transaction((writes: Write[]) => {
     for (const { sql, rows } of writes) {
-      for (const row of rows) prepared(sql).run(row);
+      if (rows.length === 0) continue;
+      const { statement, bind } = prepared(sql);
+      for (const row of rows) statement.run(bind(row));
     }
   });
 
   return {
-    all: async <Row>(sql: string, values: SqlValue[] = []) =>
-      withPlainBlobs(onDisk(() => prepared(sql).all(values))) as Row[],
+    async all<Row>(sql: string, values: SqlValue[] = []) {
+      const { statement, bind } = prepared(sql);
+      return withPlainBlobs(onDisk(() => statement.all(bind(values)))) as Row[];
+    },
     // A deferred transaction would fail, not wait, when another process wrote first.
     write: async (writes) => onDisk(() => transaction.immediate(writes)),
     close: async () => void db.close(),

@@ -7,9 +7,10 @@ import { createCrypto, type CryptoOptions } from './crypto/index.ts';
 import { createDatabases } from './databases.ts';
 import { createExports } from './exports/index.ts';
 import { openKeyValueFile } from './key-value.ts';
-import { createPictures } from './pictures/index.ts';
+import { createPictures, type PictureOptions } from './pictures/index.ts';
 import { createSecrets, systemKeychain } from './secrets.ts';
 import { createFolderSource } from './source/index.ts';
+import { takingTurns } from './source/turns.ts';
 import { onDisk } from './sqlite.ts';
 import { createTransport, type TransportOptions } from './transport.ts';
 
@@ -21,7 +22,7 @@ const CAPACITY: Capacity = {
   requestsAtOnce: 6,
 };
 
-export interface NodeHostOptions extends CryptoOptions, TransportOptions {
+export interface NodeHostOptions extends CryptoOptions, TransportOptions, PictureOptions {
   /** This device's state folder. It is made if it is missing. */
   home: string;
   /** False keeps new secrets in an owner-only file in `home`, even where there is a keychain. */
@@ -43,12 +44,13 @@ export interface NodeHost extends Host {
 export async function openNodeHost(options: NodeHostOptions): Promise<NodeHost> {
   onDisk(() => mkdirSync(options.home, { recursive: true, mode: 0o700 }));
   const home = realpathSync.native(options.home);
+  const capacity = { ...CAPACITY, ...options.capacity };
   const crypto = createCrypto(options);
   const transport = createTransport(options);
   const settings = openKeyValueFile(join(home, 'settings.db'));
   const secretsFile = openKeyValueFile(join(home, 'secrets.db'));
   const source = createFolderSource({ excluded: [home], settleMs: options.settleMs });
-  const pictures = createPictures();
+  const pictures = createPictures(options);
 
   return {
     deviceName: options.deviceName ?? hostname(),
@@ -59,13 +61,13 @@ export async function openNodeHost(options: NodeHostOptions): Promise<NodeHost> 
     settings,
     secrets: createSecrets(secretsFile, options.keychain === false ? null : systemKeychain),
     transport: transport.send,
-    source,
+    source: takingTurns(source, join(home, 'large-files.lock')),
     pictures,
     exports: createExports(),
     // Node cannot tell a metered link, and a failed request shows that there is none.
     conditions: { network: async () => 'unmetered', watch: () => () => undefined },
     clock: options.clock ?? systemClock,
-    capacity: { ...CAPACITY, ...options.capacity },
+    capacity,
     async close() {
       await Promise.all([crypto, transport, source, pictures].map((port) => port.close()));
       settings.close();

@@ -65,6 +65,12 @@ export const databaseChecks: Check<Databases>[] = [
     same(await db.all('SELECT id FROM things WHERE value = ?', ['none']), []);
   }),
 
+  onTable('binds numbered values by position, however often and in whatever order', async (db) => {
+    await db.write([{ sql: 'INSERT INTO things VALUES (?2, ?1)', rows: [['{"a":"b"}', 7]] }]);
+    const sql = "SELECT value ->> '$.a' AS a, ?2 AS again FROM things WHERE id = ?2 AND ?1 IS NULL";
+    same(await db.all(sql, [null, 7]), [{ a: 'b', again: 7 }]);
+  }),
+
   onTable('applies all of a write or none, and works on afterwards', async (db) => {
     await fails(() => db.write([insert([1, 'a']), insert([2, 'b'], [1, 'twice'])]), 'a bad write');
     await fails(() => db.all('SELECT * FROM nothing'), 'a bad query');
