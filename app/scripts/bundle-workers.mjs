@@ -18,15 +18,16 @@ const common = {
 };
 
 /**
- * Bundles every `NAME.worker.ts` of the browser host, and any `extra` entries, as `NAME.js`. Returns
- * the folder's URL, which is named for its content so that a page never meets another build's workers.
+ * Bundles each `NAME.worker.ts` of the browser host as `NAME.js`. Returns the folder's URL, which is
+ * named for its content so that a page never meets another build's workers.
  */
-export async function bundleWorkers(outDir, { minify = true, extra = [] } = {}) {
-  const found = globSync('**/*.worker.ts', { cwd: hostDir });
-  const entries = [...found.map((file) => path.join(hostDir, file)), ...extra];
+export async function bundleWorkers(outDir, { minify = true, only = ['**/*.worker.ts'] } = {}) {
+  const entries = globSync(only, { cwd: hostDir })
+    .map((file) => path.join(hostDir, file))
+    .sort();
   const { outputFiles } = await build({
     ...common,
-    entryPoints: entries.map((file) => ({ in: file, out: path.basename(file, '.worker.ts') })),
+    entryPoints: entries.map((file) => ({ in: file, out: path.basename(file).split('.')[0] })),
     outdir: outDir,
     format: 'esm',
     splitting: true,

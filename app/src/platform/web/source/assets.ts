@@ -10,19 +10,11 @@ export function pathOf(folder: string, name: string): string {
   return folder ? `${folder}/${name}` : name;
 }
 
-/**
- * A `File` is a snapshot that the browser refuses to read once the file has changed. A folder can
- * give a new one and a picker cannot, so each says what that refusal means with `whenStale`.
- */
-export function sourceError(
-  cause: unknown,
-  whenStale: 'source_changed' | 'source_unreadable',
-): KeepsakeError {
+export function sourceError(cause: unknown): KeepsakeError {
   if (cause instanceof KeepsakeError) return cause;
   const codes = {
     NotFoundError: 'source_missing',
     TypeMismatchError: 'source_missing',
-    NotReadableError: whenStale,
     NotAllowedError: 'source_unavailable',
   } as const;
   const code = codes[(cause as DOMException).name as keyof typeof codes];
@@ -31,7 +23,7 @@ export function sourceError(
 
 export function sourceFiles(
   files: File[],
-  explain: (cause: unknown) => Promise<KeepsakeError> | KeepsakeError,
+  explain: (cause: unknown, file: File) => Promise<KeepsakeError> | KeepsakeError,
 ): SourceFile[] {
   return files.map((file, index) => ({
     role: index === 0 ? 'original' : 'sidecar',
@@ -42,7 +34,7 @@ export function sourceFiles(
       const bytes = await file
         .slice(offset, offset + length)
         .arrayBuffer()
-        .catch(async (cause: unknown) => Promise.reject(await explain(cause)));
+        .catch(async (cause: unknown) => Promise.reject(await explain(cause, file)));
       if (bytes.byteLength !== length) throw new KeepsakeError('source_changed');
       return new Uint8Array(bytes);
     },

@@ -35,10 +35,7 @@ export async function openInDirectory(
       .then(Boolean, () => false);
     if (!inReach) return new KeepsakeError('source_unavailable', {}, { cause });
     // The browser gives one error for a changed file and for one that it may not read.
-    return look().then(
-      () => sourceError(cause, 'source_unreadable'),
-      (now: unknown) => sourceError(now, 'source_changed'),
-    );
+    return look().then(() => sourceError(cause), sourceError);
   }
 
   try {

@@ -25,6 +25,8 @@ function isLitter({ folder, name }: PickedFile): boolean {
 export class PickedFiles {
   readonly picks: Picks = new Map();
   private readonly files = new Map<string, (File | null)[]>();
+  /** Deleted from the disk since they were picked. A scan that still listed them would queue them again. */
+  private readonly deleted = new WeakSet<File>();
 
   static holds(asset: SourceAsset): boolean {
     return asset.id.startsWith(FILE_PREFIX);
@@ -44,7 +46,8 @@ export class PickedFiles {
     const picked = this.picks.get(pickId);
     if (!picked) throw new KeepsakeError('source_unavailable');
     const byFolder = new Map<string, PickedFile[]>();
-    for (const one of picked.filter((file) => !isLitter(file))) {
+    for (const one of picked) {
+      if (isLitter(one) || (one.file && this.deleted.has(one.file))) continue;
       if (!byFolder.has(one.folder)) byFolder.set(one.folder, []);
       byFolder.get(one.folder)!.push(one);
     }
@@ -62,9 +65,15 @@ export class PickedFiles {
 
   async open(asset: SourceAsset): Promise<OpenAsset> {
     const files = this.files.get(asset.id);
-    if (!files) throw new KeepsakeError('source_unavailable');
+    if (!files) throw new KeepsakeError('pick_again');
     if (!files.every((file) => file !== null)) throw new KeepsakeError('source_unreadable');
-    const explain = (cause: unknown) => sourceError(cause, 'source_unreadable');
+    const explain = (cause: unknown, file: File) => {
+      const error = sourceError(cause);
+      if (error.code !== 'source_missing') return error;
+      this.deleted.add(file);
+      // A lost sidecar is a change, and only a lost original is a loss.
+      return file === files[0] ? error : new KeepsakeError('source_changed');
+    };
     const isReadable = (file: File) =>
       file
         .slice(-1)
