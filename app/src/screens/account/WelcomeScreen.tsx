@@ -1,0 +1,122 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Icon, Notice, Screen, Text, TextField } from '../../components';
+import { verbatim } from '../../components/account/fields';
+import { Brand } from '../../components/Brand';
+import { useInvitation } from '../../lib/account/invitation';
+import { hostOf } from '../../lib/account/labels';
+import { useForm } from '../../lib/account/use-form';
+import type { ScreenProps } from '../../navigation/types';
+import { getClient, useSession } from '../../state/engine';
+import { radius, space, themed, useIsWide } from '../../theme';
+
+const POINTS = [
+  { key: 'encrypted', icon: 'lock-closed-outline' },
+  { key: 'originals', icon: 'images-outline' },
+  { key: 'key', icon: 'key-outline' },
+] as const;
+
+export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('account');
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const invitation = useInvitation();
+  const { serverUrl } = useSession();
+  const [showsServer, setShowsServer] = useState(serverUrl === null);
+  const [typed, setTyped] = useState('');
+  const [connected, setConnected] = useState<string | null>(null);
+
+  // Going on also connects, so that an address that was typed but not confirmed is not ignored.
+  const connect = useForm(async (next: 'SignUp' | 'LogIn' | null) => {
+    if (!next || typed.trim() || !serverUrl) {
+      const { url } = await getClient().account.chooseServer(typed.trim() || null);
+      setConnected(url);
+    }
+    if (next) navigation.navigate(next);
+  });
+
+  function type(text: string): void {
+    connect.reset();
+    setConnected(null);
+    setTyped(text);
+  }
+
+  return (
+    <Screen onBack={false}>
+      <View style={[styles.page, isWide && styles.centred]}>
+        <View style={styles.story}>
+          <Brand />
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+            {t('welcome.title')}
+          </Text>
+          {POINTS.map(({ key, icon }) => (
+            <View key={key} style={styles.point}>
+              <View style={styles.badge}>
+                <Icon name={icon} tone="accent" />
+              </View>
+              <View style={styles.words}>
+                <Text bold>{t(`welcome.${key}.title`)}</Text>
+                <Text variant="callout" tone="secondary">
+                  {t(`welcome.${key}.text`)}
+                </Text>
+              </View>
+            </View>
+          ))}
+        </View>
+
+        <View style={styles.actions}>
+          {invitation && <Notice icon="mail-open-outline" message={t('welcome.invited')} />}
+          {showsServer && (
+            <View>
+              <TextField
+                {...verbatim}
+                autoFocus={serverUrl !== null}
+                inputMode="url"
+                label={t('server.label')}
+                placeholder={t('server.placeholder')}
+                value={typed}
+                error={connect.errors.form}
+                hint={
+                  connected ? t('server.connected', { host: hostOf(connected) }) : t('server.hint')
+                }
+                onChangeText={type}
+                onSubmitEditing={() => connect.submit(null)}
+              />
+              <Button
+                kind="link"
+                label={t('server.connect')}
+                busy={connect.busy}
+                style={styles.connect}
+                onPress={() => connect.submit(null)}
+              />
+            </View>
+          )}
+          <Button label={t('signUp')} onPress={() => connect.submit('SignUp')} />
+          <Button kind="secondary" label={t('logIn')} onPress={() => connect.submit('LogIn')} />
+          {!showsServer && (
+            <Button kind="link" label={t('server.reveal')} onPress={() => setShowsServer(true)} />
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  page: { flexGrow: 1, justifyContent: 'space-between', gap: space.xl, paddingTop: space.md },
+  centred: { justifyContent: 'center', gap: space.xxl },
+  story: { gap: space.lg },
+  point: { flexDirection: 'row', gap: space.md },
+  badge: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.lg,
+    backgroundColor: colors.accentWash,
+  },
+  words: { flex: 1 },
+  actions: { gap: space.md },
+  connect: { alignSelf: 'flex-end' },
+}));
