@@ -1,0 +1,57 @@
+// Bundles the `keepsake` command: node scripts/bundle-command.mjs [FOLDER]
+import { globSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { basename, join, resolve } from 'node:path';
+import { build } from 'esbuild';
+import { root } from '../bin/toolchain.mjs';
+
+const target = resolve(process.argv[2] ?? root, 'dist');
+const staging = `${target}.${process.pid}.partial`;
+const manifest = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+
+/** Each `…worker.ts` becomes a bundle of its own, beside the code that starts it. */
+const workers = globSync('{desktop,server}/src/**/*worker.ts', { cwd: root });
+const workerUrls = {
+  name: 'worker-urls',
+  setup(bundler) {
+    bundler.onLoad({ filter: /[\\/](desktop|server)[\\/]src[\\/].*\.ts$/ }, async ({ path }) => ({
+      loader: 'ts',
+      contents: (await readFile(path, 'utf8')).replace(
+        /new URL\('[^']*?([^'/]*worker)\.ts'/g,
+        "new URL('./$1.js'",
+      ),
+    }));
+  },
+};
+
+const common = {
+  absWorkingDir: root,
+  outdir: staging,
+  bundle: true,
+  platform: 'node',
+  target: 'node24',
+  format: 'esm',
+  // What has native code is installed with the package. Everything else is bundled.
+  external: [...Object.keys(manifest.dependencies ?? {}), 'pg-native'],
+  // Bundled CommonJS libraries require Node's own modules.
+  banner: {
+    js: "import { createRequire as __createRequire } from 'node:module'; const require = __createRequire(import.meta.url);",
+  },
+  legalComments: 'linked',
+  plugins: [workerUrls],
+  logLevel: 'error',
+};
+
+try {
+  await Promise.all([
+    build({ ...common, entryPoints: ['desktop/src/main.ts'], splitting: true }),
+    build({
+      ...common,
+      entryPoints: workers.map((path) => ({ in: path, out: basename(path, '.ts') })),
+    }),
+  ]);
+  rmSync(target, { recursive: true, force: true });
+  renameSync(staging, target);
+} finally {
+  rmSync(staging, { recursive: true, force: true });
+}

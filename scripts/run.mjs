@@ -1,0 +1,39 @@
+// Behind `npm start`, `npm test` and the other scripts. It needs only Node 20 and npm.
+import { join } from 'node:path';
+import { handOver } from '../bin/hand-over.mjs';
+import { root } from '../bin/toolchain.mjs';
+import { build } from './build.mjs';
+import { env, insist, node, runStep } from './steps.mjs';
+import { browserStep, test } from './test.mjs';
+
+const tasks = {
+  build,
+  test,
+
+  async start(args) {
+    await build();
+    handOver(node, [join(root, 'bin/keepsake.mjs'), 'serve', ...args], env);
+  },
+
+  async acceptance(args) {
+    await build();
+    insist(await runStep(browserStep('acceptance', ['--grep=check \\d+:', ...args])));
+  },
+
+  async bench(args) {
+    await build();
+    insist(await runStep({ name: 'bench', command: [node, 'bench/run.ts', ...args], live: true }));
+  },
+
+  /** npm calls this before it packs the project, also for an install from git. So does Bun's install. */
+  async prepare() {
+    if (!process.env.npm_config_user_agent?.startsWith('bun/')) await build();
+  },
+};
+
+const [name, ...args] = process.argv.slice(2);
+if (!Object.hasOwn(tasks, name)) {
+  console.error(`Usage: node scripts/run.mjs ${Object.keys(tasks).join('|')}`);
+  process.exit(2);
+}
+await tasks[name](args);

@@ -1,0 +1,79 @@
+// Every check of the project. `npm test -- lint types` runs only the steps whose names start so.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { root } from '../bin/toolchain.mjs';
+import { install, planBuild } from './build.mjs';
+import { env, insist, node, runSideBySide, runStep, summary } from './steps.mjs';
+
+const TYPED_FOLDERS = ['app', '.', 'e2e', 'bench', 'desktop', 'server', 'core', 'protocol'];
+
+/** The command of an installed package, run without a shell. */
+function packageCommand(name, command = name) {
+  const folder = join(root, 'node_modules', name);
+  const { bin } = JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
+  return [node, join(folder, typeof bin === 'string' ? bin : bin[command])];
+}
+
+function missingBrowser() {
+  const look = spawnSync(node, ['scripts/find-browser.mjs'], { cwd: root, env, encoding: 'utf8' });
+  return look.status === 0 ? null : look.stderr;
+}
+
+export function browserStep(name, args) {
+  const command = [...packageCommand('@playwright/test', 'playwright'), 'test', ...args];
+  return { name, command, live: true, obstacle: missingBrowser };
+}
+
+/** Each keeps about one core busy, so they run side by side, the longest first. */
+function checks() {
+  const types = TYPED_FOLDERS.filter((folder) => existsSync(join(root, folder, 'tsconfig.json')));
+  return [
+    { name: 'phone-builds', command: [node, 'app/scripts/check-phone-builds.mjs'] },
+    { name: 'lint', command: [...packageCommand('eslint'), '.', '--max-warnings=0'] },
+    ...types.map((folder) => ({
+      name: `types:${folder === '.' ? 'tests' : folder}`,
+      command: [...packageCommand('typescript', 'tsc'), '-p', folder],
+    })),
+    { name: 'format', command: [...packageCommand('prettier'), '--check', '.'] },
+    {
+      name: 'secrets',
+      command: [...packageCommand('secretlint'), '**/*'],
+    },
+  ];
+}
+
+/** Each uses every core, so they take turns. Left alone, Vitest and jest would spare one. */
+function suites() {
+  const workers = `--maxWorkers=${Math.min(8, availableParallelism())}`;
+  return [
+    { name: 'vitest', command: [...packageCommand('vitest'), 'run', workers], live: true },
+    { name: 'jest', command: [...packageCommand('jest'), workers], cwd: 'app', live: true },
+    browserStep('browser', []),
+  ];
+}
+
+export async function test(names) {
+  await install();
+  const all = [...checks(), ...suites()];
+  const unknown = names.find((given) => !all.some(({ name }) => name.startsWith(given)));
+  if (unknown) {
+    console.error(
+      `There is no step ${unknown}. Choose from: ${all.map(({ name }) => name).join(' ')}`,
+    );
+    process.exit(2);
+  }
+  const chosen = ({ name }) => names.length === 0 || names.some((given) => name.startsWith(given));
+  const needsBuild = chosen({ name: 'browser' });
+  // Said at once, so that it can be put right while the other steps run.
+  const warning = needsBuild && missingBrowser();
+  if (warning) console.error(warning);
+
+  const plan = needsBuild ? planBuild() : null;
+  const results = await runSideBySide([...(plan?.steps ?? []), ...checks().filter(chosen)]);
+  plan?.record(results);
+  for (const suite of suites().filter(chosen)) results.push(await runStep(suite));
+  console.error(`\n${results.map(summary).join('\n')}`);
+  insist(...results);
+}
