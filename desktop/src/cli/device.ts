@@ -7,6 +7,8 @@ import { homeFolder } from './home.ts';
 import { note } from './output.ts';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+/** Work that has not wound down by then is cut off, which is as safe as a crash. */
+const GRACE_MS = 10_000;
 
 export interface Device {
   client: Client;
@@ -35,7 +37,10 @@ export async function withDevice<T>(
   const stop = new AbortController();
   const stopped = new Promise<void>((resolve) => (stop.signal.onabort = () => resolve()));
   // Ctrl-C can arrive twice, from the terminal and from a launcher, so a second one is no emergency.
-  const onSignal = (): void => stop.abort();
+  const onSignal = (): void => {
+    stop.abort();
+    setTimeout(() => process.exit(EXIT.interrupted), GRACE_MS).unref();
+  };
   const interrupted = async (): Promise<never> => {
     await stopped;
     throw new CommandError('Interrupted.', EXIT.interrupted);

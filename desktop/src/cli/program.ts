@@ -10,7 +10,7 @@ const MODULES: [names: string[], load: Loader][] = [
     ['signup', 'login', 'logout', 'recover', 'password', '2fa'],
     () => import('../commands/account/index.ts'),
   ],
-  [['backup'], () => import('../commands/backup.ts')],
+  [['backup'], () => import('../commands/backup/index.ts')],
   [['status'], () => import('../commands/status.ts')],
   [['list'], () => import('../commands/list.ts')],
   [['trash', 'restore'], () => import('../commands/trash.ts')],

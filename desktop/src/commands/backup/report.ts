@@ -1,0 +1,54 @@
+import type { BackupProblem, BackupReport } from '@keepsake/core';
+import { words } from '@keepsake/core/locales/words';
+import type { Command } from 'commander';
+import { errorWords } from '../../cli/failure.ts';
+import { counted, printResult, safe } from '../../cli/output.ts';
+import { formatSize } from '../../cli/sizes.ts';
+
+type Problem = BackupReport['skipped' | 'failed'][number] | BackupProblem;
+
+export function problemLine(problem: Problem): string {
+  return 'reason' in problem
+    ? `Skipped ${safe(problem.path)}: ${words.skips[problem.reason]}`
+    : `Failed ${safe(problem.path)}: ${errorWords(problem.error)}`;
+}
+
+function summary(report: BackupReport): string[] {
+  const others = {
+    'already in the library': report.linked,
+    unchanged: report.unchanged,
+    'restored from the trash': report.restored,
+    skipped: report.skipped.length,
+    failed: report.failed.length,
+  };
+  const parts = Object.entries(others)
+    .filter(([, count]) => count > 0)
+    .map(([label, count]) => `${count.toLocaleString('en')} ${label}`);
+  const sent = `Uploaded ${counted(report.uploaded, 'item')} (${formatSize(report.bytesSent)})`;
+  const lines = [`${[sent, ...parts].join(', ')}.`];
+  if (report.deleted > 0) {
+    const deleted = counted(report.deleted, 'item');
+    lines.push(`Left out ${deleted} that you deleted from the library. See --include-deleted.`);
+  }
+  return lines;
+}
+
+export function printReport(command: Command, report: BackupReport): void {
+  const json = {
+    ...report,
+    skipped: report.skipped.map(({ path, reason }) => ({
+      path,
+      reason: words.skips[reason],
+      code: reason,
+    })),
+    failed: report.failed.map(({ path, error }) => ({
+      path,
+      error: errorWords(error),
+      code: error,
+    })),
+  };
+  printResult(command, json, () => [
+    ...[...report.skipped, ...report.failed].map(problemLine),
+    ...summary(report),
+  ]);
+}
