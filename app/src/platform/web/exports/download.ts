@@ -1,6 +1,6 @@
 import { KeepsakeError } from '@keepsake/core';
 import type { Parcel, ParcelOptions } from '@keepsake/core/export/port';
-import { ZipWriter, configure } from '@zip.js/zip.js/lib/zip-core-writer.js';
+import { ZipWriter, configure } from '@zip.js/zip.js/lib/zip-core-custom.js';
 import type { HostTools } from '../host-tools';
 import { saveStream } from './save-stream';
 
