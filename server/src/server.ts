@@ -1,15 +1,24 @@
 import type { AddressInfo } from 'node:net';
 import { ping, type Route } from '@keepsake/protocol';
 import type { FastifyInstance } from 'fastify';
-import { authenticate, registerAccountRoutes, signUpMode } from './account/index.ts';
+import {
+  authenticate,
+  firstAccountLink,
+  registerAccountRoutes,
+  signUpMode,
+} from './account/index.ts';
 import { createApp } from './http/app.ts';
 import { openApiDocument } from './http/openapi.ts';
 import { Router } from './http/router.ts';
+import { hasWebApp } from './http/web-app.ts';
 import { allJobs } from './jobs/all-jobs.ts';
 import { Scheduler } from './jobs/scheduler.ts';
 import { registerLibraryRoutes } from './library/routes.ts';
+import { addHealth } from './monitoring/health.ts';
+import { storageWarnings } from './monitoring/status.ts';
 import { openServices, type Overrides, type Services } from './services.ts';
 import { SettingError, parseSettings, type Settings, type SettingsInput } from './settings.ts';
+import { abandonAllDrafts } from './storage/objects.ts';
 import { registerTransferRoutes } from './transfer/routes.ts';
 
 const API_VERSION = 1;
@@ -22,6 +31,10 @@ export interface Server {
   routes: Route[];
   services: Services;
   scheduler: Scheduler;
+  /** What the operator should know about how it is set up. */
+  warnings: string[];
+  /** Null unless the server is public and has no account yet. */
+  firstAccountLink(): Promise<string | null>;
   close(): Promise<void>;
 }
 
@@ -53,6 +66,24 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
   return router.routes;
 }
 
+async function addMonitoring(app: FastifyInstance, services: Services): Promise<void> {
+  addHealth(app, services);
+  const { metricsToken } = services.settings;
+  if (!metricsToken) return;
+  const { addMetrics } = await import('./monitoring/metrics.ts');
+  addMetrics(app, services, metricsToken);
+}
+
+function warningsFor({ settings, locations }: Services): string[] {
+  const warnings = storageWarnings(locations);
+  if (!hasWebApp(settings.webDir))
+    warnings.push('The web app is not built, so only the API is served.');
+  if (settings.publicUrl?.startsWith('https:') && !settings.tls && !settings.trustProxy) {
+    warnings.push('Without --trust-proxy, all visitors share the limits of one address.');
+  }
+  return warnings;
+}
+
 async function listen(app: FastifyInstance, { host, port, tls }: Settings): Promise<string> {
   await app.ready();
   await app.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
@@ -80,15 +111,27 @@ export async function startServer(
   try {
     const app = await createApp(services);
     overrides.prepare?.(app);
+    await addMonitoring(app, services);
     const routes = addRoutes(app, services);
     const scheduler = new Scheduler(services, allJobs(services));
+    // With SQLite there is no other server, so what was being written is left over from a crash.
+    if (!services.settings.database) await abandonAllDrafts(services.db);
     const url = await listen(app, services.settings);
-    if (!overrides.manualJobs) scheduler.start();
+    if (!overrides.manualJobs) await scheduler.start();
     const close = async (): Promise<void> => {
       await Promise.all([stopListening(app), scheduler.stop(), services.upkeep.stop()]);
       await services.close();
     };
-    return { url, routes, services, scheduler, close };
+    const warnings = warningsFor(services);
+    return {
+      url,
+      routes,
+      services,
+      scheduler,
+      warnings,
+      close,
+      firstAccountLink: () => firstAccountLink(services),
+    };
   } catch (error) {
     await services.close();
     throw error;

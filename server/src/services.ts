@@ -6,6 +6,8 @@ import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { openDatabase } from './database/open.ts';
 import { migrations } from './database/tables.ts';
+import { afterRestore } from './recovery/after-restore.ts';
+import { readState } from './recovery/state.ts';
 import { SettingError, type Settings } from './settings.ts';
 import { Locations, locationsOf } from './storage/locations.ts';
 import type { StorageContext } from './storage/objects.ts';
@@ -18,17 +20,21 @@ export interface Overrides {
   logTo?: DestinationStream;
 }
 
-/** All that the server and the admin commands stand on. */
-export interface Services extends Context, StorageContext {
+/** The database, migrated. */
+export interface Records extends Context {
   database: Database;
-  upkeep: Upkeep;
   close(): Promise<void>;
 }
 
-export async function openServices(
+/** The database and the locations. */
+export interface Services extends Records, StorageContext {
+  upkeep: Upkeep;
+}
+
+export async function openRecords(
   settings: Settings,
   { clock = systemClock, logTo = process.stderr, ...overrides }: Overrides = {},
-): Promise<Services> {
+): Promise<Records> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((cause: Error) => {
     throw new SettingError('dataDir', `cannot be created: ${cause.message}`, { cause });
   });
@@ -36,18 +42,29 @@ export async function openServices(
   const database = overrides.database ?? (await openDatabase(settings, log));
   try {
     await migrate(database.db, migrations);
-    const context = { db: database.db, clock, log, settings };
-    const locations = new Locations(context, locationsOf(settings));
+    return { db: database.db, database, clock, log, settings, close: () => database.close() };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+export async function openServices(settings: Settings, overrides?: Overrides): Promise<Services> {
+  const all = locationsOf(settings);
+  const records = await openRecords(settings, overrides);
+  try {
+    const locations = new Locations(records, all);
     await locations.open();
-    const storage = { ...context, locations, durable: database.durable };
+    const storage = { ...records, locations, durable: records.database.durable };
+    if (await readState(records.db, 'is_copy')) await afterRestore(storage);
     const upkeep = new Upkeep(storage);
     const close = async (): Promise<void> => {
       await upkeep.stop();
-      await database.close();
+      await records.close();
     };
-    return { ...storage, database, upkeep, close };
+    return { ...storage, upkeep, close };
   } catch (error) {
-    await database.close();
+    await records.close();
     throw error;
   }
 }

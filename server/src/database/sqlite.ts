@@ -43,12 +43,30 @@ function wrap(sqlite: Sqlite.Database): Omit<Database, 'durable'> {
   const db = new Kysely<Tables>({ dialect: dialectFor(sqlite) });
   return {
     db,
-    copyTo: async (path) => void (await sqlite.backup(path)),
     close: async () => {
       await db.destroy();
       sqlite.close();
     },
   };
+}
+
+/** The copy is marked as one, so that a server which starts from it knows that it went back. */
+async function copyDatabase(from: string, to: string): Promise<void> {
+  const source = new Sqlite(from, { readonly: true });
+  try {
+    // An open read keeps the view still, where each write would make the copy start over.
+    source.exec('begin; select count(*) from server_state');
+    await source.backup(to);
+  } finally {
+    source.close();
+  }
+  const copy = new Sqlite(to);
+  try {
+    copy.pragma('journal_mode = delete');
+    copy.exec(`insert or replace into server_state (name, value) values ('is_copy', '')`);
+  } finally {
+    copy.close();
+  }
 }
 
 export function openMemoryDatabase(): Database {
@@ -84,6 +102,7 @@ export async function openSqlite(path: string): Promise<Database> {
 
   return {
     ...database,
+    copyTo: (copy) => copyDatabase(path, copy),
     durable: async () => (changes.get() === synced ? undefined : sync()),
     close: async () => {
       await database.close();

@@ -3,7 +3,7 @@ import { createSecureContext } from 'node:tls';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { WEB_CSP } from '@keepsake/protocol';
-import { fastify, type FastifyInstance } from 'fastify';
+import { LogController, fastify, type FastifyInstance } from 'fastify';
 import { MINUTE } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { SettingError, isLoopback, type Settings } from '../settings.ts';
@@ -32,7 +32,7 @@ export async function createApp({
     loggerInstance: log,
     trustProxy: settings.trustProxy,
     // Fastify would log whole addresses, and those of pages can hold an invitation.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     connectionTimeout: 2 * MINUTE,
     frameworkErrors: sendError,
     // A request that meets a stopping server is served, rather than refused in Fastify's words.

@@ -1,9 +1,12 @@
 import { accountJobs } from '../account/index.ts';
 import { DAY, HOUR, MINUTE } from '../clock.ts';
 import { purgeOldTrash } from '../library/purge.ts';
+import { syncErasures } from '../recovery/erase.ts';
+import { snapshotIfDue } from '../recovery/snapshots.ts';
 import { isCleanUpSuspended } from '../recovery/state.ts';
 import type { Services } from '../services.ts';
 import { removeOrphans } from '../storage/orphans.ts';
+import { scrub } from '../storage/scrub.ts';
 import { dropAbandonedUploads } from '../transfer/open-uploads.ts';
 import type { Job } from './job.ts';
 
@@ -20,7 +23,7 @@ export function cleanUpJobs(services: Services): Job[] {
       run: unlessRestored((signal) => purgeOldTrash(services, signal)),
     },
     { name: 'uploads', everyMs: HOUR, run: unlessRestored(() => dropAbandonedUploads(services)) },
-    { name: 'upkeep', everyMs: MINUTE / 2, run: () => services.upkeep.run() },
+    { name: 'upkeep', everyMs: 0, run: () => services.upkeep.run() },
     {
       name: 'orphans',
       everyMs: DAY,
@@ -30,5 +33,15 @@ export function cleanUpJobs(services: Services): Job[] {
 }
 
 export function allJobs(services: Services): Job[] {
-  return [...accountJobs(services), ...cleanUpJobs(services)];
+  return [
+    ...accountJobs(services),
+    { name: 'erasures', everyMs: HOUR, run: () => syncErasures(services) },
+    ...cleanUpJobs(services),
+    { name: 'snapshot', everyMs: 10 * MINUTE, run: (signal) => snapshotIfDue(services, signal) },
+    {
+      name: 'scrub',
+      everyMs: 14 * DAY,
+      run: (signal) => scrub(services, { signal, resume: true }),
+    },
+  ];
 }

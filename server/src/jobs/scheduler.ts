@@ -4,6 +4,7 @@ import type { Job } from './job.ts';
 
 const LEASE_MS = 2 * MINUTE;
 const RETRY_MS = 5 * MINUTE;
+const FIRST_RUN_MS = 10 * MINUTE;
 const TICK_MS = 15_000;
 
 /** Runs each job when it is due. The schedule is in the database, so processes share it. */
@@ -19,7 +20,15 @@ export class Scheduler {
     this.jobs = jobs;
   }
 
-  start(): void {
+  async start(): Promise<void> {
+    // A new server has nothing to look after yet, and its first backup should have the disk.
+    const due_at = this.context.clock.now() + FIRST_RUN_MS;
+    await this.context.db
+      .insertInto('jobs')
+      .values(this.jobs.map(({ name }) => ({ name, due_at })))
+      .onConflict((known) => known.doNothing())
+      .execute();
+    void this.runDue();
     this.timer = setInterval(() => void this.runDue(), TICK_MS).unref();
   }
 
@@ -46,8 +55,9 @@ export class Scheduler {
   }
 
   private async runIfDue(job: Job): Promise<void> {
-    if (!(await this.claim(job))) return;
     const { signal } = this.stopping;
+    if (job.everyMs === 0) return void (await job.run(signal));
+    if (!(await this.claim(job))) return;
     const renew = (): void => void this.postpone(job, LEASE_MS).catch(() => undefined);
     const renewal = setInterval(renew, LEASE_MS / 4);
     let waitMs = Math.min(job.everyMs, RETRY_MS);

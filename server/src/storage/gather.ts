@@ -8,8 +8,10 @@ export interface Gathered {
   bytes: Buffer | null;
   /** The chunks that no copy had intact. */
   lost: Set<Chunk>;
-  /** Locations whose copy is absent, short or rotted. */
+  /** Locations whose copy is absent, short, or worse than `bytes`. */
   faulty: Location[];
+  /** Locations that failed to answer. */
+  unread: Location[];
   /** Whether a location that might hold a better copy could not be asked. */
   unsure: boolean;
 }
@@ -34,27 +36,32 @@ export async function gather(
   chunks: Chunk[],
   { from = locations.inOrder(), everyCopy = false }: GatherOptions = {},
 ): Promise<Gathered> {
-  const unsure = from.length < locations.all.length;
-  const found: Gathered = { bytes: null, lost: new Set(chunks), faulty: [], unsure };
+  const lost = new Set(chunks);
+  const unread: Location[] = [];
+  /** How many intact chunks each copy has, or -1 if it is absent or short. */
+  const scores = new Map<Location, number>();
+  let bytes: Buffer | null = null;
 
   for (const location of from) {
     const copy = await location.read(objectKey(objectId), span).catch((error) => {
       locations.failed(location, error);
-      found.unsure = true;
+      unread.push(location);
     });
-    if (copy === null) found.faulty.push(location);
+    if (copy === null) scores.set(location, -1);
     if (!copy) continue;
 
     const intact = chunks.filter((chunk) => isIntact(chunk, bytesOf(chunk, copy, span)));
     const whole = copy.length === span.length;
-    if (!whole || intact.length < chunks.length) found.faulty.push(location);
-    const first = found.bytes === null;
-    found.bytes ??= whole ? copy : Buffer.concat([copy], span.length);
+    scores.set(location, whole ? intact.length : -1);
+    bytes ??= whole ? copy : Buffer.concat([copy], span.length);
     for (const chunk of intact) {
-      const wanted = found.lost.delete(chunk);
-      if (wanted && !first) bytesOf(chunk, copy, span).copy(bytesOf(chunk, found.bytes, span));
+      const wanted = lost.delete(chunk);
+      if (wanted && bytes !== copy) bytesOf(chunk, copy, span).copy(bytesOf(chunk, bytes, span));
     }
-    if (found.lost.size === 0 && !everyCopy) break;
+    if (lost.size === 0 && !everyCopy) break;
   }
-  return found;
+
+  const faulty = [...scores.keys()].filter((one) => scores.get(one)! < chunks.length - lost.size);
+  const unsure = unread.length > 0 || from.length < locations.all.length;
+  return { bytes, lost, faulty, unread, unsure };
 }

@@ -10,13 +10,14 @@ import { S3Location } from './s3-location.ts';
 
 /** How long a location that failed is tried last. */
 const AVOID_MS = MINUTE;
+/** The default location goes by this name and not by its path, so that the data folder can move. */
+const DEFAULT_NAME = 'data folder';
 
 /** `missing` has lost its marker, as an unmounted disk has. `foreign` has another server's. */
 export type LocationState = 'ok' | 'unreachable' | 'missing' | 'foreign';
 
 export function locationsOf({ locations, dataDir, s3 }: Settings): Location[] {
-  // Named apart from its path, so that the data folder can move.
-  if (locations.length === 0) return [new FolderLocation(join(dataDir, 'storage'), 'data folder')];
+  if (locations.length === 0) return [new FolderLocation(join(dataDir, 'storage'), DEFAULT_NAME)];
   const all = locations.map((address) => {
     if (address.startsWith('s3://')) return new S3Location(address, s3);
     if (!address.includes('://')) return new FolderLocation(resolve(address));
@@ -45,22 +46,34 @@ export class Locations {
   async open(): Promise<void> {
     const { db } = this.context;
     this.marker = Buffer.from(JSON.stringify({ server: await readState(db, 'server_id') }));
-    for (const location of this.all) {
-      const known = (await this.knownVolume(location)) !== undefined;
-      const state = await this.probe(location);
-      if (state === 'foreign') {
-        throw new SettingError(
-          'locations',
-          `"${location.name}" holds the files of another database. If that database is lost, run "keepsake admin restore"`,
-        );
-      }
-      if (known) continue;
+    const available = await this.available();
+    const foreign = this.all.find((location) => this.stateOf(location) === 'foreign');
+    if (foreign) {
+      const advice = 'If that database is lost, run "keepsake admin restore" with an empty --data';
+      const problem = `"${foreign.name}" holds the files of another database. ${advice}`;
+      throw new SettingError('locations', problem);
+    }
+
+    const known = (await db.selectFrom('locations').select('name').execute()).map(
+      (row) => row.name,
+    );
+    const added = this.all.filter(({ name }) => !known.includes(name));
+    const hasObjects = await db.selectFrom('objects').select('id').limit(1).executeTakeFirst();
+    if (hasObjects && added.length === this.all.length && available.length === 0) {
+      const places = known.map((name) => (name === DEFAULT_NAME ? 'DATA/storage' : name));
+      throw new SettingError(
+        'locations',
+        `must include a place that holds the backups: ${places.join(', ')}`,
+      );
+    }
+    for (const location of added) {
       await this.setUp(location).catch((cause: Error) => {
         const problem = `"${location.name}" cannot be written to: ${cause.message}`;
         throw new SettingError('locations', problem, { cause });
       });
       await this.queueEverything(location);
     }
+    for (const location of available) await this.remember(location);
   }
 
   stateOf(location: Location): LocationState {
@@ -132,7 +145,12 @@ export class Locations {
 
   private async setUp(location: Location): Promise<void> {
     await location.initialise(this.marker);
+    this.states.delete(location);
     if ((await this.probe(location)) !== 'ok') throw new Error('it does not give back what it got');
+    await this.remember(location);
+  }
+
+  private async remember(location: Location): Promise<void> {
     const volume = await location.volume();
     await this.context.db
       .insertInto('locations')

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { KeepsakeError } from '@keepsake/protocol';
+import { sql } from 'kysely';
 import { HOUR } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { batches, forIds, insertAll } from '../database/batches.ts';
@@ -79,6 +80,15 @@ export async function abandonObject(db: Db, id: string): Promise<void> {
     .set({ state: 'stale', due_at: 0 })
     .where('id', '=', id)
     .where('state', '=', 'writing')
+    .execute();
+}
+
+/** After a crash. Safe even if a write is under way: that one fails, and its device tries again. */
+export async function abandonAllDrafts(db: Db): Promise<void> {
+  await db
+    .updateTable('objects')
+    .set({ state: 'stale', due_at: 0 })
+    .where(sql<boolean>`state <> 'live' and state = 'writing'`)
     .execute();
 }
 

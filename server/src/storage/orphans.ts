@@ -1,19 +1,9 @@
-import { forIds } from '../database/batches.ts';
-import type { Db } from '../database/tables.ts';
+import { adoptRewrite, unknownObjects } from './adopt.ts';
 import type { Location } from './location.ts';
-import { objectIdOf, objectKey, type StorageContext } from './objects.ts';
+import { objectKey, type StorageContext } from './objects.ts';
 
 /** What an interrupted `replace` leaves in a folder. Removing a live one only costs a retry. */
 const DRAFT = /^objects\/[0-9a-f]{5}\/[0-9a-f]{32}\.\w+\.part$/;
-
-/** Of these keys, the objects that the database does not know. */
-export async function unknownObjects(db: Db, keys: string[]): Promise<string[]> {
-  const ids = keys.map(objectIdOf).filter((id) => id !== undefined);
-  const known = await forIds(ids, (batch) =>
-    db.selectFrom('objects').select('id').where('id', 'in', batch),
-  );
-  return [...new Set(ids).difference(new Set(known.map(({ id }) => id)))];
-}
 
 async function sweep(
   context: StorageContext,
@@ -23,12 +13,13 @@ async function sweep(
   let removed = 0;
   for await (const keys of location.list('objects')) {
     if (signal.aborted) break;
-    const orphans = (await unknownObjects(context.db, keys)).map(objectKey);
-    await context.durable();
-    for (const key of [...orphans, ...keys.filter((key) => DRAFT.test(key))]) {
-      await location.remove(key);
-      removed++;
+    const doomed = keys.filter((key) => DRAFT.test(key));
+    for (const id of await unknownObjects(context.db, keys)) {
+      if (!(await adoptRewrite(context, location, id))) doomed.push(objectKey(id));
     }
+    await context.durable();
+    for (const key of doomed) await location.remove(key);
+    removed += doomed.length;
   }
   return removed;
 }

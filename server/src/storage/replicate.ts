@@ -44,7 +44,7 @@ async function copy(
   const from = [target, ...locations.inOrder().filter((location) => location !== target)];
   const found = await gather(locations, id, { offset: 0, length: size }, chunks, { from });
   if (found.lost.size > 0 && found.unsure) return false;
-  const held = !found.unsure && !found.faulty.includes(target);
+  const held = ![...found.faulty, ...found.unread].includes(target);
   if (found.bytes && !held) await putCopy(db, target, id, found.bytes);
   return true;
 }
