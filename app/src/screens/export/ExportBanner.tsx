@@ -1,47 +1,51 @@
+import type { ExportJob } from '@keepsake/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '../../components';
-import { space, themed } from '../../theme';
-import { JobProgress } from './JobProgress';
-import { ResultLine } from './JobResult';
-import { isWorthShowing, useExportJobs } from './jobs';
+import { IconButton, WorkStrip } from '../../components';
+import { cancelJob, dismissJob, isWorthShowing, useExportJobs } from './jobs';
+import { progressWords, resultSummary, resultTitle } from './words';
 
-/** The newest export that is under way, or else the newest result that the user has yet to see. */
-export function ExportBanner(): ReactElement | null {
+/** A phone that locks would suspend the export. Where the system refuses, it goes on without. */
+function useAwakeWhile(needed: boolean): void {
+  const tag = useId();
+  useEffect(() => {
+    if (!needed) return;
+    const active = activateKeepAwakeAsync(tag);
+    active.catch(() => undefined);
+    return () => void active.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
+  }, [needed, tag]);
+}
+
+function JobStrip({ job }: { job: ExportJob }): ReactElement {
   const { t } = useTranslation('export');
-  const styles = useStyles();
   const navigation = useNavigation();
-  const jobs = useExportJobs().filter((job) => !job.automatic && isWorthShowing(job));
-  const job = jobs.filter(({ report }) => !report).at(-1) ?? jobs.at(-1);
-  if (!job) return null;
+  const { report, progress } = job;
+  const running = progressWords(progress);
+  useAwakeWhile(!report);
   return (
-    <View style={styles.banner}>
-      {job.report ? (
-        <ResultLine job={job} report={job.report}>
-          {!job.report.complete && (
-            <Button
-              kind="link"
-              label={t('actions.details')}
-              onPress={() => navigation.navigate('Export')}
-            />
-          )}
-        </ResultLine>
-      ) : (
-        <JobProgress job={job} />
-      )}
-    </View>
+    <WorkStrip
+      title={report ? resultTitle(report) : running.title}
+      hint={report ? resultSummary(report, job.to) : running.detail}
+      tone={report ? (report.complete ? 'good' : 'bad') : 'busy'}
+      progress={report ? null : progress.doneBytes / progress.totalBytes}
+      onPress={() => navigation.navigate('Export')}
+      trailing={
+        <IconButton
+          icon="close"
+          kind="bare"
+          label={t(report ? 'actions.dismiss' : 'actions.cancel')}
+          onPress={() => (report ? dismissJob : cancelJob)(job)}
+        />
+      }
+    />
   );
 }
 
-const useStyles = themed((colors) => ({
-  banner: {
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));
+/** The newest export that is under way, or else the newest result that the user has yet to see. */
+export function ExportBanner(): ReactElement | null {
+  const jobs = useExportJobs().filter((job) => !job.automatic && isWorthShowing(job));
+  const job = jobs.filter(({ report }) => !report).at(-1) ?? jobs.at(-1);
+  return job ? <JobStrip job={job} /> : null;
+}

@@ -1,6 +1,5 @@
 import type { ExportJob } from '@keepsake/core';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, ProgressBar, Text } from '../../components';
@@ -8,22 +7,11 @@ import { space, themed } from '../../theme';
 import { cancelJob } from './jobs';
 import { progressWords } from './words';
 
-/** A phone that locks would suspend the export. Where the system refuses, it goes on without. */
-function useAwake(): void {
-  const tag = useId();
-  useEffect(() => {
-    const active = activateKeepAwakeAsync(tag);
-    active.catch(() => undefined);
-    return () => void active.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
-  }, [tag]);
-}
-
 export function JobProgress({ job }: { job: ExportJob }): ReactElement {
   const { t } = useTranslation('export');
   const styles = useStyles();
   const { doneBytes, totalBytes } = job.progress;
   const { title, detail } = progressWords(job.progress);
-  useAwake();
   return (
     <View style={styles.row}>
       <View style={styles.body}>

@@ -1,5 +1,5 @@
 import type { ExportJob, ExportReport } from '@keepsake/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, IconButton, SettingsGroup, SettingsRow, Text } from '../../components';
@@ -14,11 +14,7 @@ interface Props {
   report: ExportReport;
 }
 
-export function ResultLine({
-  job,
-  report,
-  children,
-}: Props & { children?: ReactNode }): ReactElement {
+function ResultLine({ job, report }: Props): ReactElement {
   const { t } = useTranslation('export');
   const styles = useStyles();
   return (
@@ -35,7 +31,6 @@ export function ResultLine({
           {resultSummary(report, job.to)}
         </Text>
       </View>
-      {children}
       <IconButton
         icon="close"
         kind="bare"
