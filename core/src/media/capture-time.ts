@@ -10,6 +10,7 @@ import {
   parseWallClock,
   wallClockAt,
   wallMs,
+  type WallClock,
 } from './wall-clock.ts';
 
 export interface TimeClues {
@@ -18,6 +19,7 @@ export interface TimeClues {
   modifiedAt: number;
   /** From the device library or an import's record. */
   recordedAt?: number;
+  recorded?: WallClock;
   place?: { lat: number; lng: number };
   now: number;
 }
@@ -74,16 +76,24 @@ function isWallClock(createdAt: number, clues: TimeClues): boolean {
 
 /** In order of trust: the capture tag, the library's record, a date in the name, the file's time. */
 export async function captureTimeOf(clues: TimeClues): Promise<CaptureTime> {
-  const { tags, recordedAt, modifiedAt, now } = clues;
+  const { tags, recorded, recordedAt, modifiedAt, now } = clues;
   for (const text of tags.dates ?? []) {
     const written = parseWallClock(text);
     if (written && isPlausible(wallMs(written.local), FIRST_PHOTOGRAPH, now)) {
       return { ...written, source: 'tag' };
     }
   }
+  const settled = parseWallClock(recorded && recorded.local + (recorded.offset ?? ''));
   if (isPlausible(tags.createdAt, FIRST_DIGITAL_FILE, now)) {
+    // The tag gives the moment, and the other library knows the wall that it was read from.
+    if (settled && Math.abs(wallMs(settled.local) - tags.createdAt) <= DAY_MS) {
+      return { ...settled, source: 'tag' };
+    }
     if (!isWallClock(tags.createdAt, clues)) return inBestZone(tags.createdAt, 'tag', clues);
     return { local: wallClockAt(tags.createdAt, 0).local, source: 'tag' };
+  }
+  if (settled && isPlausible(wallMs(settled.local), FIRST_PHOTOGRAPH, now)) {
+    return { ...settled, source: 'library' };
   }
   if (isPlausible(recordedAt, FIRST_PHOTOGRAPH, now)) {
     return inBestZone(recordedAt, 'library', clues);

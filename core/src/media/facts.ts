@@ -39,6 +39,8 @@ export interface MediaHints {
   kind?: 'image' | 'video';
   /** Milliseconds since 1970, UTC. */
   takenAt?: number;
+  /** A wall-clock time that another library has settled. It goes ahead of `takenAt`. */
+  taken?: { local: string; offset?: string };
   lat?: number;
   lng?: number;
 }

@@ -69,11 +69,12 @@ export async function readFacts(
   const tags = await tagsOf(file, head, mime);
   const place = placeOf(tags) ?? placeOf(hints);
   const { name, modifiedAt } = file;
+  const { takenAt: recordedAt, taken: recorded } = hints;
   const isTurned = (tags.orientation ?? 1) >= 5 && tags.orientation! <= 8;
   return {
     kind: kindOfMime(mime),
     mime,
-    taken: await captureTimeOf({ tags, name, modifiedAt, recordedAt: hints.takenAt, place, now }),
+    taken: await captureTimeOf({ tags, name, modifiedAt, recordedAt, recorded, place, now }),
     ...place,
     camera: cameraOf(tags),
     width: positive(isTurned ? tags.height : tags.width),
