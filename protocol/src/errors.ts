@@ -52,6 +52,8 @@ export type DeviceErrorCode =
   | 'source_changed'
   | 'source_unavailable'
   | 'source_in_cloud'
+  | 'source_incomplete'
+  | 'pick_again'
   | 'needs_location_access'
   | AccountDeviceErrorCode;
 

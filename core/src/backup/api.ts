@@ -116,6 +116,6 @@ export interface BackupApi {
   problems(page: { offset: number; limit: number }): Promise<BackupProblem[]>;
   /** Tries skipped and failed files again: those named, or all. */
   retry(assetIds?: string[]): Promise<void>;
-  /** Takes skipped files off the list until they change. */
+  /** Takes skipped files, and picked ones that are out of reach, off the list until they change. */
   dismiss(assetIds: string[]): Promise<void>;
 }

@@ -66,7 +66,7 @@ export function afterError(thrown: unknown, failures: number, now: number): Asse
     };
   }
 
-  if (failures + 1 >= MAX_FAILURES) return { name: 'failed', error };
+  if (failures + 1 >= MAX_FAILURES || error === 'pick_again') return { name: 'failed', error };
   const retryAt = now + FIRST_BACK_OFF_MS * 4 ** failures;
   return { name: 'pending', failures: failures + 1, retryAt, reason: 'retry', error };
 }

@@ -173,7 +173,8 @@ export class Queue {
   }
 
   async dismiss(assetIds: string[]): Promise<void> {
-    const sql = `UPDATE assets SET state = 'dismissed' WHERE id ${IN_LIST} AND state = 'skipped'`;
+    const sql = `UPDATE assets SET state = 'dismissed' WHERE id ${IN_LIST} 
+      AND (state = 'skipped' OR error = 'pick_again')`;
     await this.db.write([{ sql, rows: [[JSON.stringify(assetIds)]] }]);
   }
 
