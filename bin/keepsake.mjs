@@ -17,6 +17,8 @@ function fail(message) {
 if (!existsSync(main)) fail(`It has not been built yet. Run \`npm run build\` in ${root}.`);
 
 if (nodeIsRecent) {
+  // The server's syncs would fill the default four threads and starve its writes.
+  process.env.UV_THREADPOOL_SIZE ||= '16';
   followLauncher();
   module.enableCompileCache(join(cacheFolder(), 'compiled'));
   process.env.KEEPSAKE_WEB_DIR ||= join(root, 'app', 'dist', 'web');

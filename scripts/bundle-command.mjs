@@ -2,6 +2,7 @@
 import { globSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { build } from 'esbuild';
 import { root } from '../bin/toolchain.mjs';
 
@@ -24,6 +25,31 @@ const workerUrls = {
   },
 };
 
+/**
+ * esbuild gives a CommonJS library that is loaded with `import()` only a default export. This puts
+ * a module in between, with the names that Node gives it when it runs the source.
+ */
+const namedExports = {
+  name: 'named-exports',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^(?:@|\w)/ }, async ({ path, kind, importer, resolveDir }) => {
+      if (kind !== 'dynamic-import' || importer.includes('node_modules')) return undefined;
+      const found = await bundler.resolve(path, { kind: 'import-statement', resolveDir });
+      if (found.external || !found.path.includes('node_modules')) return undefined;
+      return { path, namespace: 'late', pluginData: found.path };
+    });
+    bundler.onLoad({ filter: /./, namespace: 'late' }, async ({ pluginData: file }) => {
+      const names = Object.keys(await import(pathToFileURL(file))).filter((name) =>
+        /^\w+$/.test(name),
+      );
+      return {
+        contents: `export { ${names.join()} } from ${JSON.stringify(file)};`,
+        resolveDir: root,
+      };
+    });
+  },
+};
+
 const common = {
   absWorkingDir: root,
   outdir: staging,
@@ -38,7 +64,7 @@ const common = {
     js: "import { createRequire as __createRequire } from 'node:module'; const require = __createRequire(import.meta.url);",
   },
   legalComments: 'linked',
-  plugins: [workerUrls],
+  plugins: [workerUrls, namedExports],
   logLevel: 'error',
 };
 
