@@ -59,7 +59,8 @@ const sendByXhr: Send = ({ url, method, headers, body }, signal, moved) =>
           : REDIRECTED,
       );
     signal.addEventListener('abort', () => xhr.abort());
-    xhr.send(joined(body ?? []));
+    // A buffer would be copied several times on its way to the network, and a Blob is streamed.
+    xhr.send(new Blob(body as BlobPart[]));
   });
 
 /** A browser does not say why a connection failed, so a refused certificate is `offline` too. */

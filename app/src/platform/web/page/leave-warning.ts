@@ -1,24 +1,22 @@
 import type { ClientEvent } from '@keepsake/core';
 
-const busy = new Set<string>();
+const busy = new Set<ClientEvent['topic']>();
 
 function warn(event: BeforeUnloadEvent): void {
   event.preventDefault();
 }
 
-/** While any `work` is under way, the browser asks before it closes the tab. */
-export function setUnfinished(work: string, unfinished: boolean): void {
-  if (unfinished) busy.add(work);
-  else busy.delete(work);
+/** Has the browser ask before it closes a tab with uploads or an export under way. */
+export function followWork({ topic, payload }: ClientEvent): void {
+  if (topic === 'session') busy.clear();
+  if (topic === 'backup' || topic === 'exports') {
+    const isBusy = topic === 'backup' ? payload.pending > 0 : payload.some(({ report }) => !report);
+    busy[isBusy ? 'add' : 'delete'](topic);
+  }
   if (busy.size > 0) addEventListener('beforeunload', warn);
-  else removeEventListener('beforeunload', warn);
+  else allowLeaving();
 }
 
 export function allowLeaving(): void {
-  for (const work of busy) setUnfinished(work, false);
-}
-
-export function followWork(event: ClientEvent): void {
-  if (event.topic === 'session') allowLeaving();
-  if (event.topic === 'backup') setUnfinished('backup', event.payload.pending > 0);
+  removeEventListener('beforeunload', warn);
 }
