@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 import { sendUploads } from '@keepsake/protocol';
 import { filesIn } from './files.ts';
 import { sha256 } from './media.ts';
@@ -10,10 +10,6 @@ export function bytesUploaded({ server }: Rig): number {
   return server.requests
     .filter(({ path }) => path === sendUploads.path)
     .reduce((sum, { bytes }) => sum + bytes, 0);
-}
-
-export function storedObjects({ server }: Rig): string[] {
-  return filesIn(join(server.dataDir, 'objects'));
 }
 
 export function flipByte(path: string, offset = 100): void {

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { accountErrors, type AccountDeviceErrorCode } from './account/errors.ts';
 
 /** Each refusal that a server can give, with its HTTP status. */
@@ -61,12 +60,6 @@ export type ErrorCode = ServerErrorCode | DeviceErrorCode;
 
 /** Values that a message may show, such as `retryAfterSeconds`. */
 export type ErrorDetails = Record<string, string | number | boolean>;
-
-export const errorReply = z.object({
-  error: z.enum(Object.keys(serverErrors) as ServerErrorCode[]),
-  message: z.string().optional(),
-  details: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])).optional(),
-});
 
 /** A failure with a code. The words for each code live in the translation files. */
 export class KeepsakeError extends Error {

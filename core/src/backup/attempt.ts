@@ -1,4 +1,4 @@
-import type { Semaphore } from 'async-mutex';
+import type { Budget } from '../flow/budget.ts';
 import type { KeyedLock } from '../flow/keyed-lock.ts';
 import type { Library } from '../library/library.ts';
 import type { AccountScope } from '../scope.ts';
@@ -15,7 +15,7 @@ export interface BackupTools {
   known: KnownFiles;
   openUploads: OpenUploads;
   /** Counts the plain bytes that are held in memory. */
-  memory: Semaphore;
+  memory: Budget;
   locks: KeyedLock;
 }
 

@@ -1,4 +1,4 @@
-import { Semaphore } from 'async-mutex';
+import { Budget } from '../flow/budget.ts';
 import { Changes } from '../flow/changes.ts';
 import { KeyedLock } from '../flow/keyed-lock.ts';
 import { throttle } from '../flow/throttle.ts';
@@ -64,7 +64,7 @@ export class Backup {
       uploader,
       known: new KnownFiles(db, library.store),
       openUploads: new OpenUploads(scope, library),
-      memory: new Semaphore(host.capacity.bytesAtOnce),
+      memory: new Budget(host.capacity.bytesAtOnce),
       locks: new KeyedLock(),
     };
     this.runner = new Runner(tools, this.queue, {

@@ -4,6 +4,8 @@ import type { Backup, BackupParts } from './backup.ts';
 import { OneOff } from './one-off.ts';
 import { keepRunning } from './triggers.ts';
 
+const LOOK_AGAIN_MS = 2000;
+
 /** Waiting does not end these: someone has to act. */
 const HOPELESS: WaitReason[] = ['log_in', 'certificate', 'no_access', 'location_access'];
 
@@ -35,7 +37,12 @@ async function settle(
       if (runner.hold) throw runner.hold.error;
       return;
     }
+    // Another process on this device may be the one that settles the last of the files.
+    const cancel = clock.after(LOOK_AGAIN_MS, () => {
+      if (!backup.isBusy && !runner.hold) void runner.wake(false);
+    });
     await tick;
+    cancel();
   }
 }
 

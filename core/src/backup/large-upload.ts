@@ -34,9 +34,9 @@ async function eachRun(
       while (next < total && wanted(next) && next - first < uploader.channel.runChunks) next++;
       const run = { first, count: next - first };
       const length = plainLength(file.size, run);
-      await memory.runExclusive(async () => {
+      await memory.spend(length, async () => {
         if (errors.length === 0) await work(run, await file.read(first * CHUNK_BYTES, length));
-      }, length);
+      });
     }
   }
   const workers = Array.from({ length: scope.host.capacity.requestsAtOnce + 1 }, worker);

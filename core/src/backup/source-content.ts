@@ -75,9 +75,7 @@ export async function withContent<T>(
 
   try {
     const fitsOneRequest = size <= uploader.channel.runChunks * CHUNK_BYTES;
-    return await (fitsOneRequest
-      ? memory.runExclusive(small, size)
-      : locks.run([`size/${size}`], large));
+    return await (fitsOneRequest ? memory.spend(size, small) : locks.run([`size/${size}`], large));
   } catch (error) {
     throw codeOf(error) === 'quota_exceeded'
       ? new KeepsakeError('quota_exceeded', { needsBytes: size })

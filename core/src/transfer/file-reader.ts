@@ -16,6 +16,9 @@ import type { ByteSource } from '../ports/source.ts';
 import type { AccountScope } from '../scope.ts';
 import { Batcher } from './batcher.ts';
 
+/** Wraps each fetch of a stream, for a caller that wants to retry it. */
+export type Attempt = <T>(fetch: () => Promise<T>) => Promise<T>;
+
 type RunRequest = Run & { fileId: string };
 
 /**
@@ -59,7 +62,11 @@ export class FileReader {
    * The whole file in order, with `ahead` runs fetched in advance. The last piece comes only after
    * the content hash has matched, so a consumer that reaches the end has the exact file.
    */
-  async *stream(file: StoredFile, ahead = 3): AsyncGenerator<Uint8Array> {
+  async *stream(
+    file: StoredFile,
+    ahead = 3,
+    attempt: Attempt = (fetch) => fetch(),
+  ): AsyncGenerator<Uint8Array> {
     const { crypto, capacity } = this.scope.host;
     const hasher = new ContentHasher(crypto, file.record.size);
     const runs = splitRun({ first: 0, count: chunkCount(file.record.size) }, capacity.runChunks);
@@ -67,7 +74,8 @@ export class FileReader {
     let next = 0;
     for (const run of runs) {
       while (next < runs.length && started.length <= ahead) {
-        const result = this.plainRun(file, runs[next++]!);
+        const coming = runs[next++]!;
+        const result = attempt(() => this.plainRun(file, coming));
         // It is awaited in its turn, unless the consumer stops first.
         result.catch(() => undefined);
         started.push(result);

@@ -1,5 +1,5 @@
 import { CHUNK_BYTES, KeepsakeError, codeOf } from '@keepsake/protocol';
-import { Semaphore } from 'async-mutex';
+import { Budget } from '../flow/budget.ts';
 import type { Backup } from '../backup/backup.ts';
 import { throttle } from '../flow/throttle.ts';
 import type { Library } from '../library/library.ts';
@@ -27,7 +27,7 @@ async function verifyAll(
   signal: AbortSignal,
 ): Promise<VerifyReport> {
   const { host, db, events } = scope;
-  const memory = new Semaphore(host.capacity.bytesAtOnce);
+  const memory = new Budget(host.capacity.bytesAtOnce);
   const mostHeld = host.capacity.runChunks * CHUNK_BYTES * (RUNS_AHEAD + 1);
 
   async function isIntact(file: StoredFile): Promise<boolean> {
@@ -49,10 +49,7 @@ async function verifyAll(
     const marked = await library.store.damagedFileIds(item.id);
     let whole = true;
     for (const file of item.files) {
-      const intact = await memory.runExclusive(
-        () => isIntact(file),
-        Math.min(file.record.size, mostHeld),
-      );
+      const intact = await memory.spend(Math.min(file.record.size, mostHeld), () => isIntact(file));
       if (intact && marked.includes(file.id)) await library.items.markDamaged(file, false);
       whole &&= intact || file.record.role === 'preview';
     }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { noise, writeFile } from '../../../testing/files.ts';
 import { sha256 } from '../../../testing/media.ts';
 import { startRig } from '../../../testing/rig.ts';
-import { exported, flipByte, storedObjects } from '../../../testing/stored.ts';
+import { exported, flipByte } from '../../../testing/stored.ts';
 
 /** A library at full quota, whose first file is damaged by `harm`. */
 async function damagedLibrary(size, harm) {
@@ -12,7 +12,7 @@ async function damagedLibrary(size, harm) {
   const photos = rig.folder();
   const path = writeFile(photos, 'a.jpg', noise('a', size));
   await phone.backUp(photos);
-  harm(storedObjects(rig)[0]);
+  harm((await rig.server.objectFiles())[0]);
   writeFile(photos, 'b.jpg', noise('b'));
   await phone.backUp(photos);
   const whole = [
