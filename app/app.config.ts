@@ -71,6 +71,7 @@ export default function configure({ projectRoot }: ConfigContext): ExpoConfig {
       ],
       'expo-background-task',
       './plugins/libsodium-bridge.js',
+      './plugins/unmetered-uploads.js',
       './plugins/private-authorities.js',
       './plugins/no-device-backup.js',
     ],

@@ -1,0 +1,22 @@
+import { KeepsakeError } from '@keepsake/core';
+import { Paths, type Directory, type File } from 'expo-file-system';
+
+/** Throws `disk_full` unless that many bytes are free. */
+export function requireSpace(bytes: number): void {
+  // iOS gives null when it cannot tell. A write that then fails is still caught.
+  if ((Paths.availableDiskSpace ?? Infinity) < bytes) throw new KeepsakeError('disk_full');
+}
+
+/** Native errors carry no errno, only the system's or SQLite's own words. */
+export function isDiskFull(error: unknown): boolean {
+  return /ENOSPC|no space left|enough space|out of space|disk is full/i.test(String(error));
+}
+
+/** Deletes a temporary file or folder. What cannot go now goes at the next launch. */
+export function discard(entry: File | Directory): void {
+  try {
+    entry.delete();
+  } catch {
+    // Most often it is already gone.
+  }
+}

@@ -1,0 +1,62 @@
+import type { HttpReply, HttpRequest } from '@keepsake/core/ports/transport';
+import type { File, UploadType } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import type { Attempt, Send } from './attempt';
+import { withStaged } from './staging';
+
+/** Added to expo-file-system by `plugins/unmetered-uploads.js`. */
+const UNMETERED_UPLOAD = 2 as UploadType;
+
+function pathOf(file: File): string {
+  return decodeURIComponent(new URL(file.uri).pathname);
+}
+
+/** Streams from one file to another, for as long as the app runs. */
+function stream(request: HttpRequest, body: File, attempt: Attempt): Promise<HttpReply> {
+  return withStaged([], async (reply) => {
+    if (attempt.signal.aborted) throw new Error('Aborted');
+    const task = BlobUtil.config({
+      path: pathOf(reply),
+      followRedirect: false,
+      // On Android this option would route around the user's VPN. The watchdog does the job there.
+      wifiOnly: Platform.OS === 'ios' && request.content?.unmeteredOnly === true,
+    }).fetch(
+      request.method,
+      request.url,
+      request.headers,
+      request.body && BlobUtil.wrap(pathOf(body)),
+    );
+    void task.progress(attempt.onProgress);
+    void task.uploadProgress(attempt.onProgress);
+    attempt.signal.addEventListener('abort', () => void task.cancel());
+    const { status } = (await task).info();
+    return { status, body: await reply.bytes() };
+  });
+}
+
+/** iOS goes on sending this after it has suspended the app. */
+async function handToSystem(request: HttpRequest, body: File, attempt: Attempt) {
+  const reply = await body.upload(request.url, {
+    headers: request.headers,
+    sessionType: 'background',
+    uploadType: request.content?.unmeteredOnly ? UNMETERED_UPLOAD : undefined,
+    signal: attempt.signal,
+    onProgress: attempt.onProgress,
+  });
+  return { status: reply.status, body: new TextEncoder().encode(reply.body) };
+}
+
+/** Sends or fetches file content. */
+export const sendContent: Send = (request, attempt) =>
+  withStaged(request.body ?? [], async (body) => {
+    if (Platform.OS === 'ios' && request.content?.direction === 'up') {
+      try {
+        return await handToSystem(request, body, attempt);
+      } catch (error) {
+        // Any other error means that the upload was not taken on: this build lacks the upload type.
+        if ((error as { code?: string }).code === 'ERR_UNABLE_TO_UPLOAD') throw error;
+      }
+    }
+    return stream(request, body, attempt);
+  });

@@ -1,0 +1,12 @@
+export { disk } from './device/disk';
+export { network } from './device/network';
+export { jpegLike, photos, type Photo } from './device/photos';
+export { systemUploads } from './device/upload-task';
+export { folderPicker, pickedPath } from './fakes/file-system';
+export { asyncStorage, keychain } from './fakes/key-values';
+export { cryptoMeter } from './fakes/libsodium';
+export { system } from './fakes/system';
+export { isIos } from './native-modules';
+export * from './phone';
+export { startServer, type TestServer } from './server';
+export * from './backups';

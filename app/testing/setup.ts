@@ -1,0 +1,11 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { resetFakes } from './native-modules';
+
+// Every file in fakes/ is loaded before any test, so a new fake needs no other edit.
+for (const file of readdirSync(join(__dirname, 'fakes'))) require(`./fakes/${file}`);
+resetFakes();
+
+// react-native-libsodium announces its own start.
+const { log } = console;
+console.log = (...values) => values[0] === 'calling Libsodium.install' || log(...values);
