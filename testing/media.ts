@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 /** Real camera and phone files, with a manifest of expected values. They are not part of the project. */
 export const mediaDir =
-  process.env.KEEPSAKE_TEST_MEDIA ?? resolve(import.meta.dirname, '../../shared/media');
+  process.env.KEEPSAKE_TEST_MEDIA ??
+  resolve(fileURLToPath(import.meta.url), '../../../shared/media');
 
 export const hasMedia = existsSync(join(mediaDir, 'manifest.json'));
 

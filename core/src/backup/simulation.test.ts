@@ -1,7 +1,7 @@
 import { readFileSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { CHUNK_BYTES, sendUploads } from '@keepsake/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { filesIn, noise, writeFile } from '../../../testing/files.ts';
 import { sha256 } from '../../../testing/media.ts';
@@ -74,7 +74,7 @@ test.each(Array.from({ length: SEEDS }, (_, n) => n + 1))(
     }
 
     let tick = 0;
-    for (const { action, name, content, count, ...chosen } of fc.sample(step, {
+    for (const { action, name, content, count, ...chosen } of await fc.sample(step, {
       seed,
       numRuns: STEPS,
       unbiased: true,

@@ -5,7 +5,7 @@ const SYNC_MS = 30_000;
 const RUN_MS = 15 * 60_000;
 
 /** Makes backup go on by itself: on a timer, on a change of network, and on each return to the app. */
-export function keepRunning({ scope, uploader }: BackupParts, backup: Backup): void {
+export function keepRunning({ scope, library, uploader }: BackupParts, backup: Backup): void {
   const { host, events, signal } = scope;
   const { runner, queue, folders } = backup;
   const stops: (() => void)[] = [];
@@ -38,10 +38,17 @@ export function keepRunning({ scope, uploader }: BackupParts, backup: Backup): v
     await runner.wake();
   }
 
+  let { freeBytes } = library;
+  function onLibrary(): void {
+    if (library.freeBytes > freeBytes && runner.counts.overQuota > 0) void runner.wake(false);
+    freeBytes = library.freeBytes;
+  }
+
   every(SYNC_MS, sync);
   every(RUN_MS, () => backup.run());
   stops.push(
     host.conditions.watch((change) => start(change === 'network' ? onNetwork : () => backup.run())),
+    events.on('library', onLibrary),
     events.on('session', () => start(() => runner.wake())),
   );
   signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
