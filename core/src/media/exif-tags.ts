@@ -21,6 +21,7 @@ import {
 } from 'exifreader/tags/exif';
 import { CaptionAbstract } from 'exifreader/tags/iptc';
 import { contentIdentifierIn } from './apple-maker-note.ts';
+import { find } from './bytes.ts';
 import type { Tags } from './tags.ts';
 import { parseWallClock } from './wall-clock.ts';
 
@@ -139,8 +140,9 @@ export async function exifTags(bytes: Uint8Array): Promise<ExifResult> {
       (description && !NO_CAPTION.test(description) ? description : undefined),
   };
   if (tags.make === 'Apple') tags.liveId = await liveIdIn(bytes);
-  const mayHaveXmp = !metadataRange || blocks.some(({ type }) => type === 'xmp');
-  const readXmp = async (): Promise<Tags> => (mayHaveXmp ? xmpTags(bytes).catch(() => ({})) : {});
+  // Every container names XMP by one of Adobe's addresses.
+  const readXmp = async (): Promise<Tags> =>
+    find(bytes, 'adobe') < 0 ? {} : xmpTags(bytes).catch(() => ({}));
   return { tags, blocks, complete: metadataRange?.complete ?? false, readXmp };
 }
 

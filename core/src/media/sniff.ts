@@ -15,6 +15,7 @@ const SIGNATURES: [offset: number, text: string, mime: string][] = [
   [0, 'FUJIFILMCCD-RAW', 'image/x-fujifilm-raf'],
   [0, '\0\0\0\fJXL ', 'image/jxl'],
   [0, '\0\0\0\fjP  ', 'image/jp2'],
+  [0, '\xff\n', 'image/jxl'],
   [0, '8BPS\0', 'image/vnd.adobe.photoshop'],
   [0, 'FLV\x01', 'video/x-flv'],
   [0, '\0\0\x01\xba', 'video/mpeg'],

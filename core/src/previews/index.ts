@@ -20,11 +20,13 @@ export interface Previews {
 /** Runs the queue whenever there may be something new for it. Returns a function that stops that. */
 function keepDraining({ scope }: PreviewServices, queue: PreviewQueue): () => void {
   const { host, events, signal } = scope;
-  let isPaused = false;
+  let isHeldUp = false;
   let callOffRetry = (): void => undefined;
   function drain(): void {
-    if (isPaused || signal.aborted) return;
+    if (signal.aborted) return;
+    isHeldUp = false;
     queue.drain().catch(() => {
+      isHeldUp = true;
       callOffRetry();
       if (!signal.aborted) callOffRetry = host.clock.after(RETRY_MS, drain);
     });
@@ -32,9 +34,8 @@ function keepDraining({ scope }: PreviewServices, queue: PreviewQueue): () => vo
   const stops = [
     events.on('library', drain),
     events.on('backup', ({ phase }) => {
-      const wasPaused = isPaused;
-      isPaused = phase.name === 'waiting' && phase.reason === 'paused';
-      if (wasPaused) drain();
+      // Resuming, or allowing mobile data, frees this queue too.
+      if (phase.name !== 'waiting' && isHeldUp) drain();
     }),
     host.conditions.watch(() => {
       queue.forgetFailures();

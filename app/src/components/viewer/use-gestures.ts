@@ -54,15 +54,22 @@ export function useGestures(options: Options): ComposedGesture {
   const { scale, x, y, picture, frame, pose, jumpTo, glideTo } = options.zoom;
   const dragging = useSharedValue<'picture' | 'pages' | 'away'>('pages');
   const pinching = useSharedValue(false);
+  const origin = useSharedValue<Point>(AT_REST);
   const focus = useSharedValue<Point>(AT_REST);
 
   const pan = usePanGesture({
     minDistance: 8,
     averageTouches: true,
-    onActivate: ({ velocityX, velocityY, numberOfPointers }) => {
+    onBegin: (touch) => {
       'worklet';
+      origin.set({ x: touch.x, y: touch.y });
+    },
+    onActivate: ({ x: atX, y: atY, numberOfPointers }) => {
+      'worklet';
+      // The translation starts from zero here, so the way that the finger took is measured apart.
+      const isSideways = Math.abs(atX - origin.get().x) >= Math.abs(atY - origin.get().y);
       if (scale.get() > ZOOMED || numberOfPointers > 1) dragging.set('picture');
-      else dragging.set(Math.abs(velocityX) >= Math.abs(velocityY) ? 'pages' : 'away');
+      else dragging.set(isSideways ? 'pages' : 'away');
     },
     onUpdate: ({ changeX, changeY, translationX, translationY }) => {
       'worklet';
