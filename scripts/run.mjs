@@ -27,7 +27,8 @@ const tasks = {
 
   /** npm calls this before it packs the project, also for an install from git. So does Bun's install. */
   async prepare() {
-    if (!process.env.npm_config_user_agent?.startsWith('bun/')) await build();
+    const { KEEPSAKE_IN_STEP, npm_config_user_agent: installer } = process.env;
+    if (!KEEPSAKE_IN_STEP && !installer?.startsWith('bun/')) await build();
   },
 };
 

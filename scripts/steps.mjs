@@ -12,6 +12,8 @@ export const env = {
   ...process.env,
   [pathName]: [dirname(node), process.env[pathName]].join(delimiter),
   EXPO_NO_TELEMETRY: '1',
+  // Installing runs the `prepare` script, which must then not install again.
+  KEEPSAKE_IN_STEP: '1',
 };
 
 function execute({ command, cwd = '.', live }) {
