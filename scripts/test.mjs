@@ -47,10 +47,13 @@ function checks() {
 /** Each uses every core, so they take turns. Left alone, Vitest and jest would spare one. */
 function suites() {
   const workers = `--maxWorkers=${Math.min(8, availableParallelism())}`;
+  const vitest = [...packageCommand('vitest'), 'run', workers];
   return [
-    { name: 'vitest', command: [...packageCommand('vitest'), 'run', workers], live: true },
+    { name: 'vitest', command: vitest, live: true },
     { name: 'jest', command: [...packageCommand('jest'), workers], cwd: 'app', live: true },
     browserStep('browser', []),
+    // For a run with PostgreSQL and S3 at hand, as .ci/services provides them.
+    { name: 'server-stack', command: [...vitest, 'server/'], live: true, onlyByName: true },
   ];
 }
 
@@ -64,7 +67,8 @@ export async function test(names) {
     );
     process.exit(2);
   }
-  const chosen = ({ name }) => names.length === 0 || names.some((given) => name.startsWith(given));
+  const chosen = ({ name, onlyByName }) =>
+    names.length === 0 ? !onlyByName : names.some((given) => name.startsWith(given));
   const needsBuild = chosen({ name: 'browser' });
   // Said at once, so that it can be put right while the other steps run.
   const warning = needsBuild && missingBrowser();
