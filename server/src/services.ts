@@ -56,7 +56,7 @@ export async function openServices(settings: Settings, overrides?: Overrides): P
     const locations = new Locations(records, all);
     await locations.open();
     const storage = { ...records, locations, durable: records.database.durable };
-    if (await readState(records.db, 'is_copy')) await afterRestore(storage);
+    if ((await readState(records.db, 'is_copy')) !== undefined) await afterRestore(storage);
     const upkeep = new Upkeep(storage);
     const close = async (): Promise<void> => {
       await upkeep.stop();

@@ -34,6 +34,20 @@ const publicUrl = z
   .refine((url) => url.href === `${url.origin}/`, 'must have no path, query or user name')
   .transform((url) => url.origin);
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxies = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((one) => proxy.safeParse(one.trim()).success),
+    'must list addresses, ranges or "loopback"',
+  );
+
 const fields = z.object({
   dataDir: folder,
   host: z.string().min(1).default('127.0.0.1'),
@@ -70,7 +84,7 @@ const fields = z.object({
   /** Stands in for the file `server.key`, so that several processes can share one. */
   serverKey: z.string().min(1).nullable().default(null),
   /** Proxies whose X-Forwarded-For is believed: addresses or ranges, separated by commas. */
-  trustProxy: z.union([z.boolean(), z.string().min(1)]).default(false),
+  trustProxy: z.union([z.boolean(), proxies]).default(false),
   tls: z
     .object({
       certFile: z.string('is needed with a key file'),

@@ -10,7 +10,7 @@ import { DAY } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
-import { charge, totalCharged, withAccount } from '../quota/quota.ts';
+import { charge, totalCharged, totalPreviews, withAccount } from '../quota/quota.ts';
 import { dropPieces } from '../storage/pieces.ts';
 import { dropRepairsOf } from '../transfer/open-uploads.ts';
 import { libraryIdOf, ownItems } from './access.ts';
@@ -23,7 +23,7 @@ async function erase(tx: Db, now: number, accountId: string, itemIds: string[]):
   const fileIds = files.map(({ id }) => id);
   await dropPieces(tx, fileIds);
   await dropRepairsOf(tx, accountId, fileIds);
-  await charge(tx, accountId, { used: -totalCharged(files) });
+  await charge(tx, accountId, { used: -totalCharged(files), previews: -totalPreviews(files) });
   await forIds(itemIds, (batch) =>
     tx.updateTable('items').set({ record: null, trashed_at: null }).where('id', 'in', batch),
   );

@@ -3,10 +3,10 @@ import type { Db } from '../database/tables.ts';
 import type { Settings } from '../settings.ts';
 import type { QuotaRow } from './schema.ts';
 
-const UNUSED = { quota_bytes: null, used_bytes: 0, reserved_bytes: 0 };
+const UNUSED = { quota_bytes: null, used_bytes: 0, reserved_bytes: 0, preview_bytes: 0 };
 
 export function usageOf(
-  row: Omit<QuotaRow, 'account_id'>,
+  row: Pick<QuotaRow, 'quota_bytes' | 'used_bytes' | 'reserved_bytes'>,
   { freeQuotaBytes }: Pick<Settings, 'freeQuotaBytes'>,
 ): Usage {
   return {
@@ -57,14 +57,19 @@ export function withAccount<Result>(
 export async function charge(
   tx: Db,
   accountId: string,
-  { used = 0, reserved = 0 }: { used?: number; reserved?: number },
+  {
+    used = 0,
+    reserved = 0,
+    previews = 0,
+  }: Partial<Record<'used' | 'reserved' | 'previews', number>>,
 ): Promise<void> {
-  if (used === 0 && reserved === 0) return;
+  if (used === 0 && reserved === 0 && previews === 0) return;
   await tx
     .updateTable('quotas')
     .set((row) => ({
       used_bytes: row('used_bytes', '+', used),
       reserved_bytes: row('reserved_bytes', '+', reserved),
+      preview_bytes: row('preview_bytes', '+', previews),
     }))
     .where('account_id', '=', accountId)
     .execute();
@@ -84,6 +89,10 @@ export async function setQuota(db: Db, accountId: string, bytes: number | null):
 /** Only originals count. Previews are capped instead, and a repair replaces what is paid for. */
 export function chargedBytes({ kind, size }: { kind: string; size: number }): number {
   return kind === 'content' ? size : 0;
+}
+
+export function totalPreviews(files: { kind: string; size: number }[]): number {
+  return files.reduce((sum, { kind, size }) => sum + (kind === 'preview' ? size : 0), 0);
 }
 
 export function totalCharged(files: { kind: string; size: number }[]): number {

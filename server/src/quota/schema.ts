@@ -7,6 +7,8 @@ export interface QuotaRow {
   quota_bytes: number | null;
   used_bytes: number;
   reserved_bytes: number;
+  /** Stored previews, which cost no quota. */
+  preview_bytes: number;
 }
 
 export interface QuotaTables {
@@ -22,6 +24,7 @@ export const quotaMigrations: Migrations = {
         .addColumn('quota_bytes', 'bigint')
         .addColumn('used_bytes', 'bigint', required)
         .addColumn('reserved_bytes', 'bigint', required)
+        .addColumn('preview_bytes', 'bigint', required)
         .execute(),
   },
 };

@@ -12,6 +12,7 @@ import type { SettingsInput } from '../settings.ts';
 import { TestClock } from './clock.ts';
 import { Faults } from './faults.ts';
 import { recordRequests, type RecordedRequest } from './requests.ts';
+import { hasServices, newStack } from './stack.ts';
 import { damageFile, objectFiles } from './stored-bytes.ts';
 
 export type { ActiveFault, Fault } from './faults.ts';
@@ -48,14 +49,19 @@ export interface StandIn {
   close(): Promise<void>;
 }
 
-/** The real server, with an in-memory database, a temporary folder and faults on demand. */
+/**
+ * The real server, with an in-memory database, a temporary folder and faults on demand. Under
+ * `.ci/services` it uses PostgreSQL and S3 instead, unless `onDisk` is set.
+ */
 export async function startStandIn(options: StandInOptions = {}): Promise<StandIn> {
   const dataDir = await mkdtemp(join(tmpdir(), 'keepsake-stand-in-'));
+  const stack = hasServices && !options.onDisk ? await newStack() : undefined;
   const settings: SettingsInput = {
     dataDir,
     port: 0,
     logLevel: 'debug',
     webDir: process.env.KEEPSAKE_WEB_DIR ?? null,
+    ...stack?.settings,
     ...options.settings,
   };
   const memory = options.onDisk || settings.database ? undefined : openMemoryDatabase();
@@ -117,6 +123,7 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
     async close() {
       await stop();
       await memory?.close();
+      await stack?.drop();
       await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
     },
   };

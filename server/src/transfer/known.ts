@@ -1,7 +1,9 @@
 import type { InputOf, sendUploads } from '@keepsake/protocol';
+import { sql } from 'kysely';
 import { byId, forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
 import { libraryIdOf } from '../library/access.ts';
+import type { QuotaRow } from '../quota/schema.ts';
 import { piecesNear } from '../storage/pieces.ts';
 import type { PieceRow } from '../storage/schema.ts';
 import type { UploadRow } from './schema.ts';
@@ -18,7 +20,9 @@ export interface KnownItem {
 /** All that the database holds about what one request names. Other accounts' rows are included. */
 export interface Known {
   libraryId: string | undefined;
-  openCount: number;
+  /** The caller's open uploads, and how much of them is repairs. */
+  open: { count: number; repairBytes: number };
+  previewBytes: number;
   uploads: Map<string, UploadRow>;
   /** By their own ids, and by those of the uploads that repaired them. */
   files: Map<string, { id: string; owner_id: string; size: number }>;
@@ -61,16 +65,17 @@ async function knownItems(tx: Db, accountId: string, ids: string[]): Promise<Kno
   return items;
 }
 
-async function countOpen(tx: Db, accountId: string): Promise<number> {
-  const { count } = await tx
+function countOpen(tx: Db, accountId: string): Promise<Known['open']> {
+  const repairBytes = sql<number>`coalesce(sum(case when kind = 'repair' then size end), 0)`;
+  return tx
     .selectFrom('uploads')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .select(({ fn }) => [fn.countAll<number>().as('count'), repairBytes.as('repairBytes')])
     .where('owner_id', '=', accountId)
     .executeTakeFirstOrThrow();
-  return count;
 }
 
-export async function loadKnown(tx: Db, accountId: string, request: UploadRequest): Promise<Known> {
+export async function loadKnown(tx: Db, quota: QuotaRow, request: UploadRequest): Promise<Known> {
+  const accountId = quota.account_id;
   const ids = namedIds(request);
   const uploads = byId(
     await forIds(ids, (batch) => tx.selectFrom('uploads').selectAll().where('id', 'in', batch)),
@@ -89,7 +94,8 @@ export async function loadKnown(tx: Db, accountId: string, request: UploadReques
   );
   return {
     libraryId: newFiles.length > 0 ? await libraryIdOf(tx, accountId) : undefined,
-    openCount: request.create.length > 0 ? await countOpen(tx, accountId) : 0,
+    open: request.create.length > 0 ? await countOpen(tx, accountId) : { count: 0, repairBytes: 0 },
+    previewBytes: quota.preview_bytes,
     uploads,
     files: await knownFiles(tx, [...ids.filter((id) => !uploads.has(id)), ...repairs]),
     pieces: await piecesNear(

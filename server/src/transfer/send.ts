@@ -3,7 +3,7 @@ import type { Context } from '../context.ts';
 import { batches, forIds, insertAll } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
 import { recordChange } from '../library/changes.ts';
-import { charge, usageOf, withAccount } from '../quota/quota.ts';
+import { charge, totalPreviews, usageOf, withAccount } from '../quota/quota.ts';
 import type { Locations } from '../storage/locations.ts';
 import { commitObject } from '../storage/objects.ts';
 import { dropPieces } from '../storage/pieces.ts';
@@ -61,7 +61,7 @@ export function applyUploads(
   return withAccount(context.db, accountId, async (tx, quota) => {
     const now = context.clock.now();
     const before = usageOf(quota, context.settings);
-    const known = await loadKnown(tx, accountId, request);
+    const known = await loadKnown(tx, quota, request);
     const plan = new UploadPlan(accountId, now, before, known);
     for (const start of request.create) plan.create(start);
     for (const piece of received?.pieces ?? []) plan.receive(piece);
@@ -85,6 +85,7 @@ export function applyUploads(
     await charge(tx, accountId, {
       used: usage.usedBytes - before.usedBytes,
       reserved: usage.reservedBytes - before.reservedBytes,
+      previews: totalPreviews(plan.files),
     });
 
     const unkeptBytes = (received?.draft.size ?? 0) - keptBytes;

@@ -1,4 +1,5 @@
 import {
+  FREE_QUOTA_BYTES,
   KeepsakeError,
   MAX_FILES_PER_ITEM,
   MAX_FILE_BYTES,
@@ -75,6 +76,8 @@ export class UploadPlan {
     const owner_id = this.accountId;
     this.open.set(id, { id, owner_id, kind, size, repairs, received: 0, touched_at: this.now });
     this.usage.reservedBytes += chargedBytes(start);
+    if (kind === 'repair') this.known.open.repairBytes += size;
+    if (kind === 'preview') this.known.previewBytes += size;
   }
 
   receive(piece: PieceRow): void {
@@ -127,7 +130,13 @@ export class UploadPlan {
     const { usedBytes, reservedBytes, quotaBytes } = this.usage;
     if (kind === 'content' && usedBytes + reservedBytes + size > quotaBytes)
       return 'quota_exceeded';
-    return this.known.openCount >= MAX_OPEN_UPLOADS ? 'limit_reached' : undefined;
+    // Repairs and previews cost no quota, and must not become a way around it.
+    const { open, previewBytes } = this.known;
+    const full =
+      open.count >= MAX_OPEN_UPLOADS ||
+      (kind === 'repair' && open.repairBytes + size > usedBytes + MAX_FILE_BYTES) ||
+      (kind === 'preview' && previewBytes + size > Math.max(quotaBytes, FREE_QUOTA_BYTES));
+    return full ? 'limit_reached' : undefined;
   }
 
   private whyNotStore({ kind }: UploadRow, file: NewFile): Refusal | undefined {
