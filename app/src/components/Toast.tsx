@@ -49,8 +49,7 @@ export function ToastHost(): ReactElement | null {
   const { message, failed, action } = shown;
   return (
     <Above>
-      {/* Below the header, whose buttons stay within reach. */}
-      <View style={[styles.place, { top: top + 68 }]}>
+      <View style={[styles.place, { top: top + space.sm }]}>
         <View role="alert" style={styles.toast}>
           {failed && <Icon name="alert-circle" size={20} color={colors.page} />}
           <Text variant="callout" style={styles.message}>

@@ -2,12 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Notice } from '..';
+import type { Remedy } from '../../lib/backup/describe-status';
 import { useDescribedStatus } from '../../lib/backup/reads';
 import { useSession } from '../../state/engine';
 import { RemedyButton } from './RemedyButton';
 
+interface Props {
+  /** Shows only troubles with these remedies. */
+  only?: Remedy[];
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Whatever stops backup until the user acts: an ended session, a full quota, lost access. */
-export function AttentionBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function AttentionBanner({ only, style }: Props): ReactElement | null {
   const { t } = useTranslation('backup');
   const status = useDescribedStatus();
   // With nothing to send, backup does not notice an ended session, but sync has stopped too.
@@ -18,7 +25,7 @@ export function AttentionBanner({ style }: { style?: StyleProp<ViewStyle> }): Re
     hint: t('wait.log_in.hint'),
   };
   const shown = ended || (status?.tone === 'bad' && status.phase.name !== 'failed' && status);
-  if (!shown) return null;
+  if (!shown || (only && !only.some((remedy) => remedy === shown.remedy))) return null;
   return (
     <View role="alert" style={style}>
       <Notice icon={shown.icon} title={shown.title} message={shown.hint}>

@@ -11,9 +11,9 @@ import { Touchable } from '../Touchable';
 import { useGrid } from './grid-context';
 import { Tick } from './Tick';
 
-const ROOM_FOR_WEEKDAY = 200;
+const ROOM_FOR_WEEKDAY = 230;
 
-/** A day's name and count. While selecting, it ticks the whole day. */
+/** A day's name, and its count where there is room. While selecting, it ticks the whole day. */
 export function DayHeading({ run, last }: { run: Run; last: boolean }): ReactElement {
   const { t } = useTranslation('gallery');
   const { view, metrics, selection } = useGrid();
@@ -43,8 +43,8 @@ export function DayHeading({ run, last }: { run: Run; last: boolean }): ReactEle
       >
         {label}
       </Text>
-      {(roomy || !selecting) && (
-        <Text variant="caption" tone="faint" mono maxFontSizeMultiplier={1.5}>
+      {roomy && (
+        <Text variant="footnote" tone="faint" maxFontSizeMultiplier={1.5}>
           {t('dayCount', { count: run.dayCount })}
         </Text>
       )}
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     height: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: space.sm,
     paddingTop: space.md,
     paddingRight: space.xs,
   },

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, EmptyState, Unread } from '..';
 import { useSummary } from '../../lib/library/reads';
+import { useIsWide } from '../../theme';
 
 export function EmptyGallery({ onAdd }: { onAdd?(): void }): ReactElement {
   const { t } = useTranslation('gallery');
   const navigation = useNavigation();
+  const wide = useIsWide();
   const summary = useSummary();
   if (!summary.data) return <Unread query={summary} />;
   // "No photos" on a device that has not heard from the server yet would read as a lost library.
@@ -24,7 +26,7 @@ export function EmptyGallery({ onAdd }: { onAdd?(): void }): ReactElement {
       <EmptyState
         icon="images-outline"
         title={t('empty.title')}
-        message={t(onAdd ? 'empty.messageWithDrop' : 'empty.message')}
+        message={t(onAdd && wide ? 'empty.messageWithDrop' : 'empty.message')}
       >
         <Button
           label={t('empty.chooseFolders')}

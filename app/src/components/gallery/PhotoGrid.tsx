@@ -21,9 +21,11 @@ interface Props extends Omit<Grid, 'metrics'> {
 /** Any view's items by day. Of the items themselves, it reads only those near the screen. */
 export function PhotoGrid({ view, days, selection, onOpen }: Props): ReactElement {
   const wide = useIsWide();
-  const { fontScale } = useWindowDimensions();
+  const window = useWindowDimensions();
+  const { fontScale } = window;
   const zoom = usePreferences((preferences) => preferences.gridZoom);
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  // On a phone the grid is as wide as the window, so it need not wait to be measured.
+  const [frame, setFrame] = useState({ width: wide ? 0 : window.width, height: window.height });
   const list = useRef<RowListHandle>(null);
   const scrubber = useRef<ScrubberHandle>(null);
   const bookmark = useRef<Bookmark | null>(null);

@@ -7,6 +7,7 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { rowOfTile, type Row, type Run } from '../../lib/library/grid-layout';
 import { GridRow } from './GridRow';
 
@@ -40,6 +41,9 @@ const SAMPLES: Entry[] = Array.from({ length: 12 }, (_, index) => ({
   key: `sample ${index}`,
   runs: [],
 }));
+
+/** Heights are fixed. In a browser, a layout event for a row that has gone makes FlashList throw. */
+const Cell = ({ onLayout: _, ...cell }: ViewProps): ReactElement => <View {...cell} />;
 
 const renderItem = ({ item }: { item: Entry }): ReactElement => <GridRow row={item} />;
 const keyOf = (entry: Entry): string => entry.key;
@@ -81,6 +85,7 @@ export function RowList({ rows, bookmark, showsScrollBar, onTopRow, ref }: Props
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      CellRendererComponent={Cell}
       drawDistance={300}
       // At the top, new photos come into view. Further down, they must not move what is on screen.
       maintainVisibleContentPosition={{ disabled: atTop || !restored.current }}

@@ -29,6 +29,10 @@ const useStyles = themed((colors) => ({
     borderColor: colors.textFaint,
     borderRadius: radius.round,
   },
-  onPicture: { borderColor: overPicture.text, backgroundColor: 'rgba(0, 0, 0, 0.25)' },
+  onPicture: {
+    borderColor: overPicture.text,
+    backgroundColor: 'rgba(0, 0, 0, 0.25)',
+    boxShadow: '0 0 3px rgba(0, 0, 0, 0.5)',
+  },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

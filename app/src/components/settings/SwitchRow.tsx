@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import { overPicture, useColors } from '../../theme';
 import { SettingsRow, type SettingsRowProps } from './SettingsRow';
 
@@ -10,6 +10,12 @@ interface Props extends Pick<
   value: boolean;
   onChange(value: boolean): void;
 }
+
+// react-native-web draws a small switch, whose thumb turns green when on.
+const inBrowser = Platform.OS === 'web' && {
+  activeThumbColor: overPicture.text,
+  style: { width: 46, height: 26 },
+};
 
 export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactElement {
   const colors = useColors();
@@ -24,6 +30,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactEl
           onValueChange={onChange}
           trackColor={{ false: colors.borderStrong, true: colors.accent }}
           thumbColor={overPicture.text}
+          {...inBrowser}
         />
       }
     />

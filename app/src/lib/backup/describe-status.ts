@@ -6,7 +6,8 @@ import { formatBytes, roughDuration } from '../format';
 export type StatusTone = 'good' | 'busy' | 'idle' | 'bad';
 
 /** The one thing that the user can do about a status. */
-export type Remedy = 'logIn' | 'folders' | 'settings' | 'access' | 'problems' | 'retry';
+export type Remedy =
+  'logIn' | 'folders' | 'settings' | 'access' | 'reconnect' | 'problems' | 'retry';
 
 interface Look {
   tone: StatusTone;
@@ -40,7 +41,7 @@ const waitLooks: Record<WaitReason, Look> = {
   server_busy: { tone: 'idle', icon: 'server-outline', remedy: 'retry' },
   no_access: { tone: 'bad', icon: 'lock-closed-outline', remedy: 'access' },
   location_access: { tone: 'bad', icon: 'location-outline', remedy: 'access' },
-  folder_unavailable: { tone: 'bad', icon: 'folder-outline', remedy: 'settings' },
+  folder_unavailable: { tone: 'bad', icon: 'folder-outline', remedy: 'reconnect' },
   low_storage: { tone: 'bad', icon: 'phone-portrait-outline', remedy: 'retry' },
   cloud: { tone: 'idle', icon: 'cloud-download-outline', remedy: 'retry' },
   retry: { tone: 'idle', icon: 'time-outline', remedy: 'retry' },

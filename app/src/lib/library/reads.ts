@@ -39,7 +39,9 @@ export function useRunTiles(view: View, run: Run, columns: number): Tile[] {
     // A growing day keeps its tiles meanwhile. A recycled row must not keep another day's.
     placeholderData: (earlier, query) => (query?.queryKey[3] === place ? earlier : undefined),
   });
-  return data?.slice(run.offset - offset, run.offset - offset + run.count) ?? [];
+  const tiles = data?.slice(run.offset - offset, run.offset - offset + run.count) ?? [];
+  // If the day has shrunk since it was counted, the read has run on into the day before.
+  return tiles.filter((tile) => tile.takenLocal.startsWith(run.day));
 }
 
 /** The stored items in a window of any size. Waiting tiles are not items yet. */

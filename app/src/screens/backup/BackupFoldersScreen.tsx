@@ -12,6 +12,7 @@ import {
   toastError,
 } from '../../components';
 import { AccessRequest } from '../../components/backup/AccessRequest';
+import { AttentionBanner } from '../../components/backup/AttentionBanner';
 import { LimitedAccessNotice } from '../../components/backup/LimitedAccessNotice';
 import { useAccess, useBackupSettings, useFolders, useSetUpChange } from '../../lib/backup/reads';
 import { useBackUpOnce } from '../../lib/backup/use-back-up-once';
@@ -113,6 +114,7 @@ function FolderChoice({ limited, onDone }: { limited: boolean; onDone(): void })
   return (
     <Screen grouped title={t('folders.title')} footer={footer}>
       {limited && <LimitedAccessNotice />}
+      <AttentionBanner only={['reconnect', 'logIn']} />
       {/* Above the folders, of which a phone can have hundreds, and before anything is sent. */}
       <Options />
       {folders.data ? (

@@ -1,4 +1,5 @@
 import { codeOf } from '@keepsake/core';
+import type { VerifyProgress, VerifyReport } from '@keepsake/core/verify/api';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ const NAMES_SHOWN = 100;
 
 function Running(): ReactElement {
   const { t } = useTranslation('backup');
-  const [progress, setProgress] = useState<{ checked: number; total: number } | null>(null);
+  const [progress, setProgress] = useState<VerifyProgress | null>(null);
   useEngineEvent('verify', setProgress);
   // Leaving stops the check, rather than letting it download a whole library unseen.
   useEffect(() => {
@@ -32,7 +33,7 @@ function Running(): ReactElement {
     <EmptyState
       icon="sync-outline"
       title={t('check.running')}
-      message={progress ? t('check.progress', progress) : undefined}
+      message={progress ? t('check.progress', { ...progress }) : undefined}
     >
       <ProgressBar
         value={progress ? progress.checked / progress.total : 0}
@@ -42,13 +43,7 @@ function Running(): ReactElement {
   );
 }
 
-function Result({
-  checked,
-  damaged,
-}: {
-  checked: number;
-  damaged: { id: string; name: string }[];
-}): ReactElement {
+function Result({ checked, damaged }: VerifyReport): ReactElement {
   const { t } = useTranslation('backup');
   if (checked === 0) return <EmptyState icon="images-outline" title={t('check.nothing')} />;
   if (damaged.length === 0)
@@ -95,6 +90,13 @@ export default function CheckBackupScreen(): ReactElement {
     <Screen title={t('check.title')} footer={footer}>
       {codeOf(check.error) !== 'cancelled' && <ErrorBox error={check.error} />}
       {check.isPending && <Running />}
+      {!!check.data?.repaired.length && (
+        <Notice
+          icon="bandage-outline"
+          title={t('check.repaired', { count: check.data.repaired.length })}
+          message={t('check.repairedMessage')}
+        />
+      )}
       {check.data && <Result {...check.data} />}
       {!check.isPending && !check.data && (
         <EmptyState

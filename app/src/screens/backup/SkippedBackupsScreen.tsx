@@ -1,9 +1,9 @@
 import type { BackupProblem } from '@keepsake/core';
-import { FlashList } from '@shopify/flash-list';
+
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -94,7 +94,7 @@ export default function SkippedBackupsScreen(): ReactElement {
           <Text variant="callout" tone="secondary" style={styles.intro}>
             {t('skipped.intro')}
           </Text>
-          <FlashList
+          <FlatList
             role="list"
             data={problems}
             keyExtractor={(problem) => problem.assetId}

@@ -63,7 +63,7 @@ export default function SettingsScreen(): ReactElement {
 
   return (
     <Screen grouped title={t('title')}>
-      {session.name === 'expired' && <AttentionBanner />}
+      <AttentionBanner only={['logIn']} />
       <SettingsGroup padded>
         {session.name !== 'signed_out' && (
           <View>
