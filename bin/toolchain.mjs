@@ -33,7 +33,8 @@ function stagingFolder(parents) {
 }
 
 function npmInstall(spec, folder) {
-  writeFileSync(join(folder, 'package.json'), '{"private":true}');
+  // Bun's own install script puts its executable in place.
+  writeFileSync(join(folder, 'package.json'), '{"private":true,"allowScripts":{"bun":true}}');
   // An npm that started this script passes on settings which are meant for its own install.
   const flags = ['--prefix=.', '--global=false', '--location=project', '--dry-run=false'];
   flags.push('--ignore-scripts=false', '--include=optional', '--no-audit', '--no-fund');

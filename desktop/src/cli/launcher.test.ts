@@ -46,4 +46,12 @@ describe('the package', () => {
       JSON.parse(readFileSync(join(ROOT, folder, 'package.json'), 'utf8')).dependencies;
     expect({ ...needs('server'), ...needs('desktop') }).toMatchObject(needs('.'));
   });
+
+  it('names no version that npm cannot read, which would stop an install from git', () => {
+    for (const folder of ['.', 'protocol', 'core', 'server', 'desktop', 'app']) {
+      expect(readFileSync(join(ROOT, folder, 'package.json'), 'utf8')).not.toMatch(
+        /"(workspace|catalog):/,
+      );
+    }
+  });
 });
