@@ -1,5 +1,5 @@
 import { CHUNK_BYTES, codeOf, type ErrorCode } from '@keepsake/protocol';
-import { Semaphore } from 'async-mutex';
+import { Budget } from '../flow/budget.ts';
 import type { Library } from '../library/library.ts';
 import { partsOf, placeOf, type StoredFile, type StoredItem } from '../library/stored-item.ts';
 import type { Capacity } from '../ports/device.ts';
@@ -50,7 +50,7 @@ function fileTime(item: StoredItem): number {
 /** Plans items in order, and keeps as many of their files under way as memory allows. */
 export class Runner {
   private readonly parts: RunnerParts;
-  private readonly memory: Semaphore;
+  private readonly memory: Budget;
   private readonly runBytes: number;
   /** The most of one file that is in memory at once. */
   private readonly windowBytes: number;
@@ -58,7 +58,7 @@ export class Runner {
   constructor(parts: RunnerParts) {
     const { bytesAtOnce, runChunks } = parts.capacity;
     this.parts = parts;
-    this.memory = new Semaphore(bytesAtOnce);
+    this.memory = new Budget(bytesAtOnce);
     this.runBytes = runChunks * CHUNK_BYTES;
     this.windowBytes = Math.min(bytesAtOnce, Math.max(4 * this.runBytes, bytesAtOnce / 2));
   }
@@ -123,8 +123,13 @@ export class Runner {
       }
       const least = capacity.bytesAtOnce / target.filesAtOnce;
       const weight = Math.floor(Math.max(least, Math.min(size, this.windowBytes)));
-      const [, release] = await this.memory.acquire(weight);
-      writes.push(this.write(pathOf(planned.name), planned, fileTime(item)).finally(release));
+      await new Promise<void>((onStart) => {
+        const start = (): Promise<void> => {
+          onStart();
+          return this.write(pathOf(planned.name), planned, fileTime(item));
+        };
+        writes.push(this.memory.spend(weight, start));
+      });
     }
     const done = Promise.all(writes).then(() => {
       const isWhole = files.every(({ stamp }) => stamp !== null);
