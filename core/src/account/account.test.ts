@@ -1,6 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { KeepsakeError, changePassword, logIn, sendUploads, signUp } from '@keepsake/protocol';
+import {
+  KeepsakeError,
+  changePassword,
+  logIn,
+  replacePhrase,
+  sendUploads,
+  signUp,
+} from '@keepsake/protocol';
 import { nextCode } from '@keepsake/server/account/testing/authenticator';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { filesIn, noise, writeFile } from '../../../testing/files.ts';
@@ -203,6 +210,29 @@ describe('log-in', () => {
       'not_a_keepsake_server',
     );
     expect((await client.account.session()).serverUrl).toBe(rig.server.url);
+  });
+});
+
+describe('a lost reply', () => {
+  test('to a new password is found out', async () => {
+    const rig = await startRig();
+    const { account } = await owner(rig);
+    await account.prove({ password });
+    rig.server.faults.add({ kind: 'lose-reply', route: changePassword });
+    await account.changePassword(newPassword);
+    expect(await account.verifyPassword(newPassword)).toBe(true);
+  });
+
+  test('to a new phrase says to keep both', async () => {
+    const rig = await startRig();
+    const { account } = await owner(rig);
+    const draft = await account.beginNewPhrase();
+    await account.prove({ password });
+    rig.server.faults.add({ kind: 'lose-reply', route: replacePhrase, times: 1 });
+    await expect(account.finishNewPhrase(answersTo(draft))).rejects.toThrow('phrase_uncertain');
+    await account.prove({ password });
+    await account.finishNewPhrase(answersTo(draft));
+    expect(await account.prove({ phrase: draft.words.join(' ') })).toEqual({ name: 'done' });
   });
 });
 

@@ -1,6 +1,5 @@
 import {
   KeepsakeError,
-  changePassword,
   fetchSalt,
   finishLogIn,
   logIn,
@@ -22,6 +21,7 @@ import { forgetPassword } from './password-check.ts';
 import { requireStrongPassword } from './password-strength.ts';
 import { parsePhrase } from './phrase.ts';
 import type { PendingChallenge } from './second-factor.ts';
+import { setPassword } from './set-password.ts';
 
 /** How long signing out waits for a server that does not answer. */
 const LOG_OUT_WAIT_MS = 5000;
@@ -106,7 +106,7 @@ export function createLogIn(parts: EntryParts, pending: PendingChallenge): LogIn
         if (!ticket) throw new KeepsakeError('bad_reply');
         refuseIfSignedIn(sessions, { accountId });
         const master = unwrapMaster(sodium, phrase, admitted);
-        await servers.connect(target.serverUrl, token).call(changePassword, {
+        await setPassword(servers.connect(target.serverUrl, token), target.email, {
           ticket,
           password: passwordLock(sodium, password, { accountId, master }),
         });

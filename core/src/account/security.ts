@@ -1,6 +1,6 @@
 import {
   KeepsakeError,
-  changePassword,
+  codeOf,
   readSecurity,
   replacePhrase,
   securityEventKinds,
@@ -15,6 +15,7 @@ import { openName } from './names.ts';
 import { rememberPassword } from './password-check.ts';
 import { requireStrongPassword } from './password-strength.ts';
 import { newPhrase, requireConfirmed } from './phrase.ts';
+import { setPassword } from './set-password.ts';
 
 export function createSecurity(host: Host, sessions: Sessions, proof: FreshProof): SecurityApi {
   const { sodium } = host.crypto;
@@ -47,7 +48,7 @@ export function createSecurity(host: Host, sessions: Sessions, proof: FreshProof
       await proof.spend(async (ticket) => {
         const opener = await passwordOpener(host.crypto, newPassword, newKeySettings(sodium));
         const password = passwordLock(sodium, opener, scope.keys);
-        await scope.api.call(changePassword, { ticket, password });
+        await setPassword(scope.api, credentials.email, { ticket, password });
         await rememberPassword(host, opener, scope.keys);
       });
     },
@@ -63,7 +64,13 @@ export function createSecurity(host: Host, sessions: Sessions, proof: FreshProof
       if (!nextPhrase) throw new KeepsakeError('not_started');
       requireConfirmed(nextPhrase, answers);
       const phrase = phraseLock(sodium, nextPhrase.entropy, keys);
-      await proof.spend((ticket) => api.call(replacePhrase, { ticket, phrase }));
+      try {
+        await proof.spend((ticket) => api.call(replacePhrase, { ticket, phrase }));
+      } catch (cause) {
+        // The change may have been made, and a plain "offline" would have the new phrase thrown away.
+        if (codeOf(cause) !== 'offline' && codeOf(cause) !== 'bad_reply') throw cause;
+        throw new KeepsakeError('phrase_uncertain', {}, { cause });
+      }
       nextPhrase = null;
     },
 

@@ -32,4 +32,5 @@ export type AccountDeviceErrorCode =
   | 'phrase_unknown_word'
   | 'phrase_length'
   | 'phrase_checksum'
+  | 'phrase_uncertain'
   | 'phrase_unconfirmed';

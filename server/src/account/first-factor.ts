@@ -40,11 +40,12 @@ async function checkPassword(
   // Whoever holds the phrase or a session has a count of their own, which no stranger can fill.
   const insider = claim.recoveryProof ? 'phrase' : claim.sessionId;
   const network = networkOf(turn.ip);
+  const spraying = insider ? null : await Attempts.of(turn, 'spraying', network);
+  // Before any row is made for the address, so that a blocked network cannot fill the table.
+  if (spraying?.waitSeconds) return tooManyAttempts(spraying.waitSeconds);
   const siege = await Attempts.of(turn, 'siege', claim.email);
   const guesses = await Attempts.of(turn, 'guesses', claim.email, insider ?? network);
-  const spraying = insider ? null : await Attempts.of(turn, 'spraying', network);
-  const wait = Math.max(guesses.waitSeconds, spraying?.waitSeconds ?? 0);
-  if (wait > 0) return tooManyAttempts(wait);
+  if (guesses.waitSeconds > 0) return tooManyAttempts(guesses.waitSeconds);
 
   if (matches(loginKey, account?.login_key_hash) && account) {
     await guesses.clear();

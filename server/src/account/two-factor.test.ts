@@ -185,7 +185,7 @@ describe('in parallel', () => {
   test.each(['an authenticator', 'a backup'])(
     'of 50 log-ins with %s code, exactly one succeeds',
     async (kind) => {
-      const ada = await Person.withTwoFactor(await serverForTest({ onDisk: true }));
+      const ada = await Person.withTwoFactor(await serverForTest());
       const code = kind === 'a backup' ? ada.backupCodes[0]! : ada.nextCode();
       const challenges = await Promise.all(times(50, () => ada.challenge()));
       expect((await tally(challenges.map((one) => ada.answer(one, code)))).ok).toBe(1);
@@ -202,7 +202,7 @@ describe('in parallel', () => {
   });
 
   test('of 50 wrong codes, 5 are checked', async () => {
-    const server = await serverForTest({ onDisk: true });
+    const server = await serverForTest();
     const ada = await Person.withTwoFactor(server);
     const wrong = wrongCodeAt(ada.secret, server.clock.now());
     const challenges = await Promise.all(times(50, () => ada.challenge()));
@@ -218,7 +218,7 @@ describe('wrong codes', () => {
   }
 
   test('are counted across challenges, addresses and restarts, and the wait ends', async () => {
-    const server = await serverForTest({ onDisk: true, settings: { trustProxy: '127.0.0.1' } });
+    const server = await serverForTest({ settings: { trustProxy: '127.0.0.1' } });
     const ada = await Person.withTwoFactor(server);
     for (const host of [1, 2, 3]) await guess(ada, `192.0.2.${host}`);
     await server.restart();
