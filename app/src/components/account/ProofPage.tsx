@@ -3,11 +3,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormProblem } from '../../lib/account/form-errors';
 import { useEntry } from '../../lib/account/use-entry';
-import { getClient } from '../../state/engine';
+import { getClient, useSession } from '../../state/engine';
 import { Button, Screen } from '..';
 import { PasswordField, PhraseField } from './fields';
 import { FormStatus } from './FormStatus';
 import { Intro } from './Intro';
+import { LogInAgain } from './LogInAgain';
 import { SecondFactorForm } from './SecondFactorForm';
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
 /** Asks for fresh proof, by any of the ways in. */
 export function ProofPage({ title, children, onProved }: Props): ReactElement {
   const { t } = useTranslation(['account', 'common']);
+  const isExpired = useSession().name === 'expired';
   const [way, setWay] = useState<'password' | 'phrase' | 'both'>('password');
   const [password, setPassword] = useState('');
   const [phrase, setPhrase] = useState('');
@@ -42,6 +44,7 @@ export function ProofPage({ title, children, onProved }: Props): ReactElement {
     restart();
   }
 
+  if (isExpired) return <LogInAgain title={title} />;
   if (prompt) {
     return (
       <Screen title={title} onBack={() => restart()}>

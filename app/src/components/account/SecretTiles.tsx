@@ -45,7 +45,7 @@ const useStyles = themed((colors) => ({
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: space.md,
-    paddingVertical: 6,
+    paddingVertical: space.xs,
     paddingHorizontal: space.sm,
     borderWidth: 1,
     borderColor: colors.border,

@@ -2,7 +2,9 @@ import type { SecurityOverview } from '@keepsake/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSecurity } from '../../lib/account/use-security';
+import { useSession } from '../../state/engine';
 import { Button, ErrorBox, Screen, Spinner } from '..';
+import { LogInAgain } from './LogInAgain';
 
 interface Props {
   title: string;
@@ -13,6 +15,7 @@ interface Props {
 export function SecurityPage({ title, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { data, error, isFetching, refetch } = useSecurity();
+  if (useSession().name === 'expired') return <LogInAgain title={title} />;
   return (
     <Screen grouped title={title}>
       <ErrorBox error={error} />

@@ -68,21 +68,25 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
         <View style={styles.actions}>
           {invitation && <Notice icon="mail-open-outline" message={t('welcome.invited')} />}
           {showsServer && (
-            <View>
-              <TextField
-                {...verbatim}
-                autoFocus={serverUrl !== null}
-                inputMode="url"
-                label={t('server.label')}
-                placeholder={t('server.placeholder')}
-                value={typed}
-                error={connect.errors.form}
-                hint={
-                  connected ? t('server.connected', { host: hostOf(connected) }) : t('server.hint')
-                }
-                onChangeText={type}
-                onSubmitEditing={() => connect.submit(null)}
-              />
+            <View style={styles.server}>
+              <View style={styles.words}>
+                <TextField
+                  {...verbatim}
+                  autoFocus={serverUrl !== null}
+                  inputMode="url"
+                  label={t('server.label')}
+                  placeholder={t('server.placeholder')}
+                  value={typed}
+                  error={connect.errors.form}
+                  hint={
+                    connected
+                      ? t('server.connected', { host: hostOf(connected) })
+                      : t('server.hint')
+                  }
+                  onChangeText={type}
+                  onSubmitEditing={() => connect.submit(null)}
+                />
+              </View>
               <Button
                 kind="link"
                 label={t('server.connect')}
@@ -118,5 +122,7 @@ const useStyles = themed((colors) => ({
   },
   words: { flex: 1 },
   actions: { gap: space.md },
-  connect: { alignSelf: 'flex-end' },
+  server: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  // Level with the input, below its label.
+  connect: { marginTop: space.xl },
 }));
