@@ -1,4 +1,5 @@
 import type { AccountApi } from './account/api.ts';
+import type { AlbumsApi } from './albums/api.ts';
 import type { BackupApi } from './backup/api.ts';
 import type { ClientEvent } from './events.ts';
 import type { ExportApi } from './export/api.ts';
@@ -9,6 +10,7 @@ import type { VerifyApi } from './verify/api.ts';
 /** The calls that need a signed-in account. Without one they throw `signed_out`. */
 export interface SignedInClient {
   library: LibraryApi;
+  albums: AlbumsApi;
   backup: BackupApi;
   media: MediaApi;
   exports: ExportApi;

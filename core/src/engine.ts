@@ -28,6 +28,7 @@ export async function createEngine(host: Host, options: EngineOptions): Promise<
     client: {
       account: createAccount({ host, sessions, events }),
       library: signedIn('library'),
+      albums: signedIn('albums'),
       backup: signedIn('backup'),
       media: signedIn('media'),
       exports: signedIn('exports'),

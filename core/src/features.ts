@@ -1,8 +1,12 @@
+import { ActionQueue } from './actions/queue.ts';
+import { handleAlbumActions } from './albums/actions.ts';
+import { albumsClient } from './albums/client.ts';
 import { Backup } from './backup/backup.ts';
 import { backupClient } from './backup/client.ts';
 import type { EngineOptions, SignedInClient } from './client.ts';
 import { openExports } from './export/index.ts';
 import { libraryClient } from './library/client.ts';
+import { handleItemActions } from './library/item-actions.ts';
 import { Library } from './library/library.ts';
 import { openPreviews } from './previews/index.ts';
 import type { AccountScope } from './scope.ts';
@@ -21,6 +25,9 @@ export async function openFeatures(
   { automatic }: EngineOptions,
 ): Promise<Features> {
   const library = await Library.open(scope);
+  const actions = new ActionQueue(scope, automatic);
+  handleItemActions(actions, library);
+  handleAlbumActions(actions, scope.db, library);
   const reader = new FileReader(scope, library);
   const uploader = new Uploader(scope, library);
   const backupParts = { scope, library, uploader, automatic };
@@ -28,18 +35,20 @@ export async function openFeatures(
   const previews = await openPreviews({ ...backupParts, reader, backup });
   const exports = await openExports({ scope, library, reader, automatic });
   const { start, ...backupApi } = backupClient(backupParts, backup);
+  await actions.start();
   if (automatic) await start();
 
   return {
     client: {
-      library: libraryClient(scope.db, library),
+      library: libraryClient(scope, library, actions),
+      albums: albumsClient(scope, library, actions),
       backup: backupApi,
       media: previews.api,
       exports: exports.api,
       verify: verifyClient({ scope, library, reader, backup }),
     },
     async close() {
-      await Promise.all([backup.whenIdle(), previews.close(), exports.close()]);
+      await Promise.all([actions.flush(), backup.whenIdle(), previews.close(), exports.close()]);
       await library.close();
     },
   };

@@ -1,5 +1,7 @@
 export { KeepsakeError, codeOf, type ErrorCode, type ErrorDetails } from '@keepsake/protocol';
 export type * from './account/api.ts';
+export type * from './actions/api.ts';
+export type * from './albums/api.ts';
 export type * from './backup/api.ts';
 export type * from './client.ts';
 export { createEngine } from './engine.ts';

@@ -6,6 +6,7 @@ import type { Events } from './events.ts';
 import type { Host } from './ports/host.ts';
 import type { AccountScope } from './scope.ts';
 import { ServerApi } from './server-api.ts';
+import { AccountValues } from './store/account-values.ts';
 
 const SECRET_NAME = 'session';
 
@@ -113,7 +114,8 @@ export class Sessions<Features extends Closable = Closable> {
     });
     const db = await host.databases.open(credentials.accountId);
     try {
-      const scope = { host, keys, api, db, events, signal: stop.signal };
+      const values = new AccountValues(host, keys);
+      const scope = { host, keys, api, db, values, events, signal: stop.signal };
       this.open = { credentials, scope, stop, features: await this.build(scope) };
     } catch (error) {
       stop.abort();
@@ -132,10 +134,11 @@ export class Sessions<Features extends Closable = Closable> {
   }
 
   private async erase(): Promise<void> {
-    const accountId = this.open?.credentials.accountId;
+    const scope = this.open?.scope;
     await this.deactivate();
     await this.host.secrets.remove(SECRET_NAME);
-    if (accountId) await this.host.databases.remove(accountId);
+    await scope?.values.clear();
+    if (scope) await this.host.databases.remove(scope.keys.accountId);
     await Promise.all([this.host.pictures.sweep(), this.host.exports.sweep()]);
   }
 }

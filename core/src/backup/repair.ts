@@ -1,5 +1,6 @@
 import { KeepsakeError, codeOf } from '@keepsake/protocol';
 import { randomId } from '../crypto/ids.ts';
+import { confirmed } from '../library/patch.ts';
 import type { StoredFile, StoredItem } from '../library/stored-item.ts';
 import type { SealedContent, UploadPlan } from '../transfer/content.ts';
 import type { BackupTools } from './attempt.ts';
@@ -36,7 +37,7 @@ export async function repair(
     // A restored server has no such file to repair, and perhaps no such item.
     const plan = { ...same, uploadId: file.id, create: { size, kind: 'content' as const } };
     const isLost = (await library.store.lostAmong([item.id])).has(item.id);
-    const start = isLost ? { revision: item.revision, record: item.record } : undefined;
+    const start = isLost ? { revision: item.revision, record: confirmed(item).record } : undefined;
     const commit = await uploader.commit(await sealAs(content, file, plan), file.record, {
       itemId: item.id,
       start,

@@ -1,6 +1,7 @@
 import { KeepsakeError } from '@keepsake/protocol';
 import { randomId } from '../crypto/ids.ts';
 import type { ItemRecord } from '../crypto/item-record.ts';
+import { patched } from '../library/patch.ts';
 import { stemOf } from '../library/stored-item.ts';
 import type { MediaFacts } from '../media/facts.ts';
 import { couldBeLiveHalf } from '../media/live-pair.ts';
@@ -26,7 +27,7 @@ export async function linkTo(
   if (item && item.record.trashedAt === undefined) return { itemId, how: 'linked' };
   if (!attempt.includeDeleted) return { itemId, how: 'deleted' };
   if (!item) return null;
-  await library.items.restore([itemId]);
+  await library.items.update([itemId], (record) => patched(record, { trashedAt: null }));
   return { itemId, how: 'restored' };
 }
 

@@ -16,6 +16,8 @@ export const itemRecord = z.looseObject({
   folder: z.string().optional(),
   /** Device assets that are wholly stored in this item. They spare a reinstall from reading them. */
   assetTokens: z.array(z.string()).optional(),
+  /** Marks of the last few actions that changed it, so that none is applied twice. */
+  lastActions: z.array(z.string()).optional(),
   /** Files that failed to open, so that any device which still has one sends it again. */
   damagedFiles: z.array(z.string()).optional(),
 });

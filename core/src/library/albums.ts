@@ -1,12 +1,21 @@
-import { KeepsakeError, MAX_ALBUM_NAME_LENGTH, codeOf, putEntries } from '@keepsake/protocol';
+import {
+  KeepsakeError,
+  MAX_ALBUM_NAME_LENGTH,
+  codeOf,
+  putEntries,
+  removeEntries,
+} from '@keepsake/protocol';
 import { KEY_BYTES } from '../crypto/account-keys.ts';
+import type { Collection } from '../crypto/collection-record.ts';
 import { wrapFileKey } from '../crypto/file-record.ts';
-import { derivedId, randomId } from '../crypto/ids.ts';
+import { derivedId } from '../crypto/ids.ts';
 import { inBatches } from '../flow/batches.ts';
 import type { AccountScope } from '../scope.ts';
 import { IN_LIST } from '../store/state.ts';
 import type { Library } from './library.ts';
 import { partsOf, type StoredFile, type StoredItem } from './stored-item.ts';
+
+const CONFLICT_ROUNDS = 5;
 
 type Scope = Pick<AccountScope, 'host' | 'keys' | 'api' | 'db'>;
 
@@ -16,8 +25,18 @@ export function shareableFiles(item: StoredItem): StoredFile[] {
   return [shown, shown === main ? motion : null, preview].filter((file) => file !== null);
 }
 
+/** The name as it is stored. Throws `invalid_name` unless it has 1 to 100 characters. */
+export function albumName(typed: string): string {
+  const name = typed.normalize('NFC').trim();
+  if (name === '' || [...name].length > MAX_ALBUM_NAME_LENGTH)
+    throw new KeepsakeError('invalid_name');
+  return name;
+}
+
 /** Makes albums and files items in them. */
 export class Albums {
+  /** Names that queued actions will give. Null is an album about to be deleted. */
+  pendingNames = new Map<string, string | null>();
   private readonly scope: Scope;
   private readonly library: Library;
 
@@ -26,21 +45,79 @@ export class Albums {
     this.library = library;
   }
 
-  async create(name: string, id = randomId(this.scope.host.crypto.sodium)): Promise<string> {
-    const tidy = name.normalize('NFC').trim();
-    if (tidy === '' || [...tidy].length > MAX_ALBUM_NAME_LENGTH)
-      throw new KeepsakeError('invalid_name');
-    await this.library.collections.put({
-      id,
-      ownerId: this.scope.keys.accountId,
-      type: 'album',
-      revision: 1,
-      keys: [this.scope.host.crypto.sodium.random(KEY_BYTES)],
-      details: { name: tidy },
-      members: [],
-      deleted: false,
+  /** Albums by id, as the user should see them now. */
+  names(): Map<string, string> {
+    const names = new Map(
+      this.library.collections.albums().map(({ id, details }) => [id, details.name]),
+    );
+    for (const [id, name] of this.pendingNames) {
+      if (name === null) names.delete(id);
+      else names.set(id, name);
+    }
+    return names;
+  }
+
+  /** Changes nothing if an album with this id exists. */
+  async create(id: string, name: string): Promise<void> {
+    const { collections } = this.library;
+    if (collections.get(id)) return;
+    try {
+      await collections.put({
+        id,
+        ownerId: this.scope.keys.accountId,
+        type: 'album',
+        revision: 1,
+        keys: [this.scope.host.crypto.sodium.random(KEY_BYTES)],
+        details: { name },
+        members: [],
+        deleted: false,
+      });
+    } catch (error) {
+      if (codeOf(error) === 'conflict') await this.library.sync();
+      if (!collections.get(id)) throw error;
+    }
+  }
+
+  /** Rewrites one of the account's own collections. After a conflict, `change` sees the newer one. */
+  async change(id: string, change: (album: Collection) => Collection): Promise<void> {
+    for (let round = 1; ; round++) {
+      const album = this.existing(id);
+      if (album.ownerId !== this.scope.keys.accountId) throw new KeepsakeError('forbidden');
+      try {
+        return await this.library.collections.put({
+          ...change(album),
+          revision: album.revision + 1,
+        });
+      } catch (error) {
+        if (codeOf(error) !== 'conflict' || round === CONFLICT_ROUNDS) throw error;
+        await this.library.sync();
+      }
+    }
+  }
+
+  async delete(id: string): Promise<void> {
+    try {
+      await this.change(id, (album) => ({
+        ...album,
+        details: { name: '' },
+        members: [],
+        deleted: true,
+      }));
+    } catch (error) {
+      if (!this.library.collections.get(id)?.deleted) throw error;
+    }
+  }
+
+  async remove(collectionId: string, itemIds: string[]): Promise<void> {
+    const { api, db } = this.scope;
+    await inBatches(itemIds, async (batch) => {
+      await api.call(removeEntries, { collectionId, itemIds: batch });
+      const rows = batch.map((id) => [collectionId, id]);
+      await db.write([
+        { sql: 'DELETE FROM entries WHERE collection_id = ? AND item_id = ?', rows },
+      ]);
+      this.library.changed();
     });
-    return id;
   }
 
   /**
@@ -68,14 +145,8 @@ export class Albums {
             album.members.length === 0,
         );
     if (existing) return existing.id;
-    try {
-      return await this.create(name, id);
-    } catch (error) {
-      if (codeOf(error) !== 'conflict') throw error;
-      await this.library.sync();
-      if (!collections.get(id)) throw error;
-      return this.named(deviceName);
-    }
+    await this.create(id, name);
+    return collections.get(id)!.deleted ? this.named(deviceName) : id;
   }
 
   /** Adds the account's own items. Returns those that the server does not have. */
@@ -84,7 +155,7 @@ export class Albums {
     const { collections, store } = this.library;
     const missing: string[] = [];
     await inBatches(itemIds, async (batch) => {
-      const under = collections.key(collectionId);
+      const under = collections.key(this.existing(collectionId).id);
       const entries = (await store.items(batch))
         .filter(({ owned }) => owned)
         .map((item) => ({
@@ -124,12 +195,10 @@ export class Albums {
   /** The albums that hold each item, sorted by name. An item in none is left out. */
   async ofItems(itemIds: string[]): Promise<Map<string, { id: string; name: string }[]>> {
     const rows = await this.scope.db.all<{ collection_id: string; item_id: string }>(
-      `SELECT collection_id, item_id FROM entries WHERE item_id ${IN_LIST}`,
+      `SELECT collection_id, item_id FROM album_items WHERE item_id ${IN_LIST}`,
       [JSON.stringify(itemIds)],
     );
-    const names = new Map(
-      this.library.collections.albums().map(({ id, details }) => [id, details.name]),
-    );
+    const names = this.names();
     const albums = new Map<string, { id: string; name: string }[]>();
     for (const { collection_id: id, item_id: itemId } of rows) {
       const name = names.get(id);
@@ -137,5 +206,11 @@ export class Albums {
     }
     for (const list of albums.values()) list.sort((a, b) => (a.name < b.name ? -1 : 1));
     return albums;
+  }
+
+  private existing(id: string): Collection {
+    const album = this.library.collections.get(id);
+    if (!album || album.deleted) throw new KeepsakeError('not_found');
+    return album;
   }
 }

@@ -86,10 +86,12 @@ export interface LibrarySummary extends Usage {
   syncedAt: number | null;
   /** Records that the server gave and that did not authenticate. */
   unreadableRecords: number;
+  /** Changes made here that the server has yet to hear of. */
+  queuedActions: number;
 }
 
 export interface LibraryApi {
-  /** Fetches what has changed on the server. */
+  /** Sends queued actions, then fetches what has changed on the server. */
   sync(): Promise<void>;
   summary(): Promise<LibrarySummary>;
   days(view: View): Promise<DayCount[]>;
@@ -98,6 +100,9 @@ export interface LibraryApi {
   ids(view: View): Promise<string[]>;
   /** In the order asked, leaving out ids that name nothing. */
   items(ids: string[]): Promise<Item[]>;
+  /** These changes show at once. An app sends them when it can; a command does so or throws. */
+  setHidden(ids: string[], hidden: boolean): Promise<void>;
+  setFavourite(ids: string[], favourite: boolean): Promise<void>;
   trash(ids: string[]): Promise<void>;
   restore(ids: string[]): Promise<void>;
   /** Deletes trashed items for ever. */

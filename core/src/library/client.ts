@@ -1,19 +1,28 @@
-import type { Database } from '../ports/database.ts';
+import type { ActionQueue } from '../actions/queue.ts';
+import type { AccountScope } from '../scope.ts';
 import { readState } from '../store/state.ts';
 import type { LibraryApi } from './api.ts';
 import { describeItem } from './describe.ts';
 import type { Library } from './library.ts';
 import { viewDays, viewIds, viewTiles } from './views.ts';
 
-export function libraryClient(db: Database, library: Library): LibraryApi {
+export function libraryClient(
+  { db, host }: AccountScope,
+  library: Library,
+  actions: ActionQueue,
+): LibraryApi {
   return {
-    sync: library.sync,
+    async sync() {
+      await actions.flush();
+      await library.sync();
+    },
     async summary() {
       const [counts] = await db.all<{ items: number; unreadableRecords: number }>(
         `SELECT (SELECT count(*) FROM items WHERE place IN ('gallery', 'hidden') AND owned = 1) AS items,
           (SELECT count(*) FROM unreadable_entries) AS unreadableRecords`,
       );
-      return { ...library.usage, ...counts!, syncedAt: await readState<number>(db, 'syncedAt') };
+      const syncedAt = await readState<number>(db, 'syncedAt');
+      return { ...library.usage, ...counts!, syncedAt, queuedActions: actions.length };
     },
     days: (view) => viewDays(db, view),
     tiles: (view, window) => viewTiles(db, view, window),
@@ -27,9 +36,12 @@ export function libraryClient(db: Database, library: Library): LibraryApi {
         describeItem(item, albums.get(item.id)?.map(({ name }) => name) ?? []),
       );
     },
-    trash: (ids) => library.items.trash(ids),
-    restore: (ids) => library.items.restore(ids),
-    purge: (ids) => library.items.purge(ids),
-    emptyTrash: async () => library.items.purge(await viewIds(db, { name: 'trash' })),
+    setHidden: (ids, hidden) => actions.submit('changeItems', { ids, patch: { hidden } }),
+    setFavourite: (ids, favourite) => actions.submit('changeItems', { ids, patch: { favourite } }),
+    trash: (ids) => actions.submit('changeItems', { ids, patch: { trashedAt: host.clock.now() } }),
+    restore: (ids) => actions.submit('changeItems', { ids, patch: { trashedAt: null } }),
+    purge: (ids) => actions.submit('purgeItems', { ids }),
+    emptyTrash: async () =>
+      actions.submit('purgeItems', { ids: await viewIds(db, { name: 'trash' }) }),
   };
 }

@@ -3,6 +3,7 @@ import { sealItem, type ItemRecord, type Tombstone } from '../crypto/item-record
 import { inBatches } from '../flow/batches.ts';
 import type { AccountScope } from '../scope.ts';
 import type { Library } from './library.ts';
+import { confirmed } from './patch.ts';
 import type { StoredFile, StoredItem } from './stored-item.ts';
 
 const CONFLICT_ROUNDS = 5;
@@ -31,7 +32,7 @@ export class ItemChanges {
       this.scope.host.crypto.sodium,
       this.scope.keys,
       item,
-      item.record,
+      confirmed(item).record,
       remainsOf(item),
     );
   }
@@ -51,22 +52,13 @@ export class ItemChanges {
     }
   }
 
-  trash(ids: string[]): Promise<void> {
-    const now = this.scope.host.clock.now();
-    return this.update(ids, (record) => ({ ...record, trashedAt: record.trashedAt ?? now }));
-  }
-
-  restore(ids: string[]): Promise<void> {
-    return this.update(ids, ({ trashedAt: _trashedAt, ...record }) => record);
-  }
-
   /** An item that another device has meanwhile restored is kept. */
   async purge(ids: string[]): Promise<void> {
     await inBatches(ids, async (batch) => {
       const { store } = this.library;
-      const trashed = (await store.items(batch)).filter(
-        ({ owned, record }) => owned && record.trashedAt !== undefined,
-      );
+      const trashed = (await store.items(batch))
+        .map(confirmed)
+        .filter(({ owned, record }) => owned && record.trashedAt !== undefined);
       const items = trashed.map(({ id, revision }) => ({ id, revision }));
       const { missing } = await this.scope.api.call(purgeItems, { items });
       // The server has no tombstone to send back for an item that it has lost.
@@ -94,7 +86,7 @@ export class ItemChanges {
   }
 
   private async write(ids: string[], change: RecordChange): Promise<string[]> {
-    const changed = (await this.library.store.items(ids)).flatMap((item) => {
+    const changed = (await this.library.store.items(ids)).map(confirmed).flatMap((item) => {
       const record = item.owned && item.revision > 0 ? change(item.record, item) : item.record;
       const isSame = JSON.stringify(record) === JSON.stringify(item.record);
       return isSame ? [] : [{ ...item, record, revision: item.revision + 1 }];

@@ -1,6 +1,7 @@
 import type { FileRecord } from '../crypto/file-record.ts';
 import type { ItemRecord, ItemRevision, Tombstone } from '../crypto/item-record.ts';
 import type { SqlValue, Write } from '../ports/database.ts';
+import { withPatch, type ItemPatch } from './patch.ts';
 import { partsOf, placeOf, stemOf, type StoredFile, type StoredItem } from './stored-item.ts';
 
 export interface ItemRow {
@@ -8,6 +9,7 @@ export interface ItemRow {
   owned: number;
   revision: number;
   record: string;
+  patch: string | null;
 }
 
 export interface FileRow {
@@ -22,8 +24,15 @@ export interface FileRow {
 
 export const FILE_COLUMNS = 'item_id, id, record, digest, collection_id, key_version, wrap';
 
-export function itemFromRow({ id, owned, revision, record }: ItemRow): StoredItem {
-  return { id, owned: owned === 1, revision, record: JSON.parse(record) as ItemRecord, files: [] };
+export function itemFromRow({ id, owned, revision, record, patch }: ItemRow): StoredItem {
+  const item = {
+    id,
+    owned: owned === 1,
+    revision,
+    record: JSON.parse(record) as ItemRecord,
+    files: [],
+  };
+  return patch === null ? item : withPatch(item, JSON.parse(patch) as ItemPatch);
 }
 
 export function fileFromRow(row: FileRow): StoredFile {
@@ -45,7 +54,7 @@ function itemValues(item: StoredItem): SqlValue[] {
     item.id,
     Number(item.owned),
     item.revision,
-    JSON.stringify(item.record),
+    JSON.stringify(item.confirmedRecord ?? item.record),
     type,
     main.record.name,
     main.record.facts.taken.local,
@@ -57,7 +66,7 @@ function itemValues(item: StoredItem): SqlValue[] {
     stemOf(main.record.name),
     placeOf(item.record),
     Number(item.record.favourite ?? false),
-    item.record.trashedAt ?? null,
+    item.record.purging ? null : (item.record.trashedAt ?? null),
   ];
 }
 

@@ -35,7 +35,8 @@ export const librarySchema: Schema = {
         favourite INTEGER NOT NULL,
         trashed_at INTEGER
       )`,
-      `CREATE INDEX items_by_time ON items (place, owned, taken_local, id)`,
+      `CREATE INDEX items_by_time ON items (place, taken_local, id, owned)`,
+      `CREATE INDEX favourites_by_time ON items (place, taken_local, id, owned) WHERE favourite = 1`,
       `CREATE INDEX items_by_live_id ON items (live_id) WHERE live_id IS NOT NULL`,
       `CREATE INDEX items_by_stem ON items (stem)`,
       `CREATE TABLE files (
@@ -62,6 +63,18 @@ export const librarySchema: Schema = {
         PRIMARY KEY (collection_id, item_id)
       ) WITHOUT ROWID`,
       `CREATE INDEX entries_by_item ON entries (item_id)`,
+      // What the queued actions will do to items and entries, shown as if it were done.
+      `CREATE TABLE item_patches (id TEXT PRIMARY KEY, patch TEXT NOT NULL) WITHOUT ROWID`,
+      `CREATE TABLE entry_patches (
+        collection_id TEXT NOT NULL,
+        item_id TEXT NOT NULL,
+        present INTEGER NOT NULL,
+        PRIMARY KEY (collection_id, item_id)
+      ) WITHOUT ROWID`,
+      `CREATE VIEW album_items AS
+        SELECT collection_id, item_id FROM entries WHERE NOT EXISTS (SELECT 1 FROM entry_patches AS patch
+          WHERE patch.collection_id = entries.collection_id AND patch.item_id = entries.item_id)
+        UNION ALL SELECT collection_id, item_id FROM entry_patches WHERE present = 1`,
       `CREATE TABLE asset_tokens (token TEXT PRIMARY KEY, item_id TEXT NOT NULL) WITHOUT ROWID`,
       `CREATE TABLE purged_items (id TEXT PRIMARY KEY, revision INTEGER NOT NULL) WITHOUT ROWID`,
       `CREATE TABLE purged_files (

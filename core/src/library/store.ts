@@ -12,6 +12,7 @@ import {
   type ItemRow,
   type PurgedItem,
 } from './item-rows.ts';
+import { withPatch, type ItemPatch } from './patch.ts';
 import { partsOf, type Place, type StoredFile, type StoredItem } from './stored-item.ts';
 
 /** News of an item. `files` may be only some of its files, and revision 0 says nothing of its record. */
@@ -59,6 +60,7 @@ export class LibraryStore {
     return this.writing.runExclusive(async () => {
       const ids = [...news, ...purged].map(({ id }) => id);
       const [known, gone] = await Promise.all([this.byId(ids), this.among('purged_items', ids)]);
+      const patches = await this.patches(ids);
       const changed = new Map<string, StoredItem>();
       const revised = new Map<string, StoredItem>();
       const newFiles: StoredFile[] = [];
@@ -69,7 +71,8 @@ export class LibraryStore {
           ({ digest }) => !before?.files.some((file) => file.digest === digest),
         );
         const kept = before?.files.filter(({ id }) => !added.some((file) => file.id === id)) ?? [];
-        const merged = { ...(isNewer ? item : before), files: [...kept, ...added] };
+        const files = [...kept, ...added];
+        const merged = withPatch({ ...(isNewer ? item : before), files }, patches.get(item.id));
         if (gone.has(item.id) || (!isNewer && added.length === 0) || !partsOf(merged.files))
           continue;
         changed.set(item.id, merged);
@@ -87,6 +90,31 @@ export class LibraryStore {
         ].filter(({ rows }) => rows.length > 0),
       );
       if (changed.size > 0 || current.length > 0) this.onChange();
+    });
+  }
+
+  /** Shows exactly these changes on top of the records that the server has. */
+  setPatches(patches: Map<string, ItemPatch>): Promise<void> {
+    return this.writing.runExclusive(async () => {
+      const before = await this.patches(null);
+      const ids = [...new Set([...before.keys(), ...patches.keys()])].filter(
+        (id) => JSON.stringify(before.get(id)) !== JSON.stringify(patches.get(id)),
+      );
+      if (ids.length === 0) return;
+      const items = (await this.items(ids)).map((item) =>
+        withPatch(item, item.owned ? patches.get(item.id) : undefined),
+      );
+      await this.db.write([
+        { sql: 'DELETE FROM item_patches WHERE id = ?', rows: ids.map((id) => [id]) },
+        {
+          sql: 'INSERT INTO item_patches VALUES (?, ?)',
+          rows: items
+            .filter((item) => item.confirmedRecord)
+            .map(({ id }) => [id, JSON.stringify(patches.get(id))]),
+        },
+        ...itemWrites(items, [], []),
+      ]);
+      this.onChange();
     });
   }
 
@@ -118,6 +146,15 @@ export class LibraryStore {
     this.onChange();
   }
 
+  private async patches(ids: string[] | null): Promise<Map<string, ItemPatch>> {
+    const sql = `SELECT id, patch FROM item_patches ${ids ? `WHERE id ${IN_LIST}` : ''}`;
+    const rows = await this.db.all<{ id: string; patch: string }>(
+      sql,
+      ids ? [JSON.stringify(ids)] : [],
+    );
+    return new Map(rows.map(({ id, patch }) => [id, JSON.parse(patch) as ItemPatch]));
+  }
+
   private async among(table: 'purged_items' | 'lost_items', ids: string[]): Promise<Set<string>> {
     const sql = `SELECT id FROM ${table} WHERE id ${IN_LIST}`;
     const rows = await this.db.all<{ id: string }>(sql, [JSON.stringify(ids)]);
@@ -128,7 +165,8 @@ export class LibraryStore {
     const list = [JSON.stringify(ids)];
     const [itemRows, fileRows] = await Promise.all([
       this.db.all<ItemRow>(
-        `SELECT id, owned, revision, record FROM items WHERE id ${IN_LIST}`,
+        `SELECT id, owned, revision, record, patch FROM items LEFT JOIN item_patches USING (id)
+          WHERE id ${IN_LIST}`,
         list,
       ),
       this.db.all<FileRow>(`SELECT ${FILE_COLUMNS} FROM files WHERE item_id ${IN_LIST}`, list),

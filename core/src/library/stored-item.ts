@@ -15,7 +15,10 @@ export interface StoredItem {
   id: string;
   owned: boolean;
   revision: number;
+  /** With the effect of any action that still waits to be sent. */
   record: ItemRecord;
+  /** What the server has, where that differs. */
+  confirmedRecord?: ItemRecord;
   /** Never without a photo or video. */
   files: StoredFile[];
 }

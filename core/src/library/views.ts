@@ -7,22 +7,46 @@ interface Selection {
   values: SqlValue[];
 }
 
-function select(view: View): Selection {
+/** Past this, walking the library in order of time beats sorting the album for each window. */
+const LARGE_ALBUM = 3000;
+
+async function selectAlbum(db: Database, albumId: string): Promise<Selection> {
+  const [beyond] = await db.all(
+    'SELECT 1 FROM album_items WHERE collection_id = ? LIMIT 1 OFFSET ?',
+    [albumId, LARGE_ALBUM],
+  );
+  const from = beyond
+    ? `items WHERE EXISTS (SELECT 1 FROM album_items WHERE collection_id = ? AND item_id = items.id)
+        AND place = 'gallery'`
+    : `items WHERE id IN (SELECT item_id FROM album_items WHERE collection_id = ?) AND +place = 'gallery'`;
+  return { from, values: [albumId] };
+}
+
+async function select(db: Database, view: View): Promise<Selection> {
   switch (view.name) {
     case 'album':
-      return {
-        from: `entries CROSS JOIN items ON id = item_id WHERE collection_id = ? AND place = 'gallery'`,
-        values: [view.albumId],
-      };
+      return selectAlbum(db, view.albumId);
     case 'favourites':
       return { from: `items WHERE place = 'gallery' AND owned = 1 AND favourite = 1`, values: [] };
+    case 'trash':
+      // An item without a date here is waiting to be deleted for ever.
+      return {
+        from: `items WHERE place = 'trash' AND owned = 1 AND trashed_at IS NOT NULL`,
+        values: [],
+      };
     default:
       return { from: 'items WHERE place = ? AND owned = 1', values: [view.name] };
   }
 }
 
+export async function viewCount(db: Database, view: View): Promise<number> {
+  const { from, values } = await select(db, view);
+  return (await db.all<{ count: number }>(`SELECT count(*) AS count FROM ${from}`, values))[0]!
+    .count;
+}
+
 export async function viewDays(db: Database, view: View): Promise<DayCount[]> {
-  const { from, values } = select(view);
+  const { from, values } = await select(db, view);
   const perDay = (source: string): string =>
     `SELECT substr(taken_local, 1, 10) AS day, count(*) AS count FROM ${source} GROUP BY 1`;
   const waiting = view.name === 'gallery' ? `UNION ALL ${perDay('waiting_assets')}` : '';
@@ -35,7 +59,7 @@ export async function viewDays(db: Database, view: View): Promise<DayCount[]> {
 type TileRow = Omit<Tile, 'favourite' | 'waiting'> & { favourite: number; waiting: number };
 
 export async function viewTiles(db: Database, view: View, window: TileWindow): Promise<Tile[]> {
-  const { from, values } = select(view);
+  const { from, values } = await select(db, view);
   const dayEnd = `${window.day}U`;
   const waiting = `UNION ALL SELECT id, kind, name, taken_local, NULL, NULL, NULL, 0, NULL, 1, local_uri
     FROM waiting_assets WHERE taken_local < ?`;
@@ -55,7 +79,7 @@ export async function viewTiles(db: Database, view: View, window: TileWindow): P
 }
 
 export async function viewIds(db: Database, view: View): Promise<string[]> {
-  const { from, values } = select(view);
+  const { from, values } = await select(db, view);
   const sql = `SELECT id FROM ${from} ORDER BY taken_local DESC, id DESC`;
   return (await db.all<{ id: string }>(sql, values)).map(({ id }) => id);
 }

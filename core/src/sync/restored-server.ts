@@ -18,7 +18,7 @@ type Listing = { revision: number; fileIds: string[] } | null;
 /** How many library entries the server must have, if it has lost nothing. */
 export async function knownEntryCount(db: Database): Promise<number> {
   const [row] = await db.all<{ entries: number }>(
-    `SELECT (SELECT count(*) FROM items WHERE place IN ('gallery', 'hidden', 'trash') AND owned = 1)
+    `SELECT (SELECT count(*) FROM items WHERE owned = 1)
       + (SELECT count(*) FROM purged_items) - (SELECT count(*) FROM lost_items) AS entries`,
   );
   return row!.entries;
