@@ -1,0 +1,107 @@
+import { KeepsakeError, type ChosenFolder } from '@keepsake/core';
+import type { ImportCalls, ImportState } from '@keepsake/core/desktop-import';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorBox, ProgressBar, Screen, SettingsGroup } from '../../components';
+import { SettingsRow, Spinner, SwitchRow, Text } from '../../components';
+import { chooseDesktopFile, chooseDesktopFolder, desktopEngine } from '../../platform/web/desktop';
+import { useBackupStatus } from '../../state/engine';
+import { Report, Summary } from './Outcomes';
+
+const POLL_MS = 500;
+
+function isBusy(state?: ImportState): boolean {
+  return state?.name === 'reading' || state?.name === 'importing';
+}
+
+function Sending(): ReactElement {
+  const { t } = useTranslation('import');
+  const pending = useBackupStatus((status) => status?.pending ?? 0);
+  const done = useBackupStatus((status) => status?.done ?? 0);
+  return (
+    <SettingsGroup padded title={t('importing')} note={t('background')}>
+      <Text>{t('pending', { count: pending })}</Text>
+      <ProgressBar value={done / (done + pending)} label={t('importing')} />
+    </SettingsGroup>
+  );
+}
+
+/** Only the desktop window has this screen. */
+export function ImportScreen(): ReactElement {
+  const { t } = useTranslation('import');
+  const [skipCopies, setSkipCopies] = useState(false);
+  const query = useQuery({
+    queryKey: ['session', 'import'],
+    queryFn: async () => (await desktopEngine()).desktop.importState(),
+    refetchInterval: ({ state }) => isBusy(state.data) && POLL_MS,
+    refetchIntervalInBackground: true,
+  });
+  const step = useMutation({
+    mutationFn: async (call: (calls: ImportCalls) => Promise<void>) =>
+      call((await desktopEngine()).desktop),
+    onSettled: () => query.refetch(),
+  });
+  const survey = (choose: () => Promise<ChosenFolder | null>) => () =>
+    step.mutate(async (calls) => {
+      const chosen = await choose();
+      if (chosen) await calls.surveyImport([chosen.id]);
+    });
+  const state = query.data ?? { name: 'idle' };
+  const isAtStart = state.name === 'idle' || state.name === 'failed';
+
+  const footer = isAtStart ? (
+    <>
+      <Button
+        icon="folder-outline"
+        label={t('chooseFolder')}
+        onPress={survey(chooseDesktopFolder)}
+      />
+      <Button kind="secondary" label={t('chooseArchive')} onPress={survey(chooseDesktopFile)} />
+    </>
+  ) : (
+    <>
+      {state.name === 'ready' && (
+        <Button
+          label={t('start')}
+          disabled={state.summary.files === 0}
+          onPress={() => step.mutate((calls) => calls.startImport({ skipCopies }))}
+        />
+      )}
+      <Button
+        kind={state.name === 'done' ? 'primary' : 'secondary'}
+        label={t(state.name === 'done' ? 'done' : 'cancel')}
+        onPress={() => step.mutate((calls) => calls.endImport())}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} grouped footer={footer}>
+      <ErrorBox error={query.error ?? step.error} />
+      {state.name === 'failed' && (
+        <ErrorBox error={state.error === 'conflict' ? t('busy') : new KeepsakeError(state.error)} />
+      )}
+      {isAtStart && <Text tone="secondary">{t('intro')}</Text>}
+      {isAtStart && <Text tone="secondary">{t('parts')}</Text>}
+      {state.name === 'reading' && (
+        <SettingsGroup>
+          <SettingsRow title={t('reading')} trailing={<Spinner />} />
+        </SettingsGroup>
+      )}
+      {state.name === 'ready' && state.summary.likelyCopies.length > 0 && (
+        <SettingsGroup>
+          <SwitchRow
+            title={t('skipCopies')}
+            description={t('skipCopiesHint')}
+            value={skipCopies}
+            onChange={setSkipCopies}
+          />
+        </SettingsGroup>
+      )}
+      {state.name === 'ready' && <Summary summary={state.summary} />}
+      {state.name === 'importing' && <Sending />}
+      {state.name === 'done' && <Report report={state.report} />}
+    </Screen>
+  );
+}
