@@ -1,3 +1,4 @@
+import { hostArea } from '../platform/host-area';
 import { accountArea } from '../screens/account/routes';
 import { backupArea } from '../screens/backup/routes';
 import { exportArea } from '../screens/export/routes';
@@ -14,4 +15,5 @@ export const areas: Area[] = [
   viewerArea,
   backupArea,
   settingsArea,
+  hostArea,
 ];

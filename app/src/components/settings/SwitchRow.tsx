@@ -24,7 +24,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactEl
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // The phone's Switch does not read aria-label.
+          accessibilityLabel={row.title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

@@ -67,14 +67,17 @@ export function useDayIds(
   }).data;
 }
 
-export function useThumbnail({ id, previewId, localUri }: Tile): string | null {
+export function useThumbnail({ id, previewId, localUri, waiting }: Tile): string | null {
   const { data } = useQuery({
     queryKey: ['thumbnail', id, previewId],
     queryFn: async ({ signal }) => {
       await new Promise((resume) => setTimeout(resume, THUMBNAIL_DELAY_MS));
       return signal.aborted ? null : getClient().media.thumbnailUrl(id);
     },
-    enabled: previewId !== null,
+    // Asking for a preview that is not made yet moves it to the head of the queue.
+    enabled: !waiting,
+    // Old URLs are revoked. This is just long enough for a tile that moves along its row.
+    gcTime: 1000,
     refetchInterval: ({ state }) => state.status === 'error' && THUMBNAIL_RETRY_MS,
   });
   return data ?? localUri;

@@ -50,7 +50,7 @@ function ProblemRow({ problem }: { problem: BackupProblem }): ReactElement {
         label={t('skipped.retry', { name })}
         onPress={() => retry([assetId])}
       />
-      {skipped && (
+      {(skipped || problem.error === 'pick_again') && (
         <IconButton
           kind="bare"
           icon="close"

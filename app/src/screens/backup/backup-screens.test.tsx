@@ -51,9 +51,9 @@ test('set-up leads from the permission request to photos that are backed up by t
   await renderApp();
 
   await press('Allow access');
-  await screen.findByRole('switch', { name: 'Scans' });
+  await screen.findByLabelText('Scans');
   screen.getByText('1 item');
-  await fireEvent(screen.getByRole('switch', { name: 'Back up videos' }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Back up videos'), 'valueChange', false);
   await eventually(async () => expect((await backup.settings()).videos).toBe(false));
   await press(`Back up ${photos.camera}`);
   await press('Done');
@@ -83,7 +83,7 @@ test('offline, a photo shows as waiting and signing out warns about it', async (
   await screen.findByRole('button', { name: 'Backup: Paused (offline)' });
 
   await fireEvent.press(screen.getByRole('tab', { name: /Settings/ }));
-  await press('Sign out');
+  await press(/Sign out/);
   await eventually(() => expect(alert.mock.calls[0]?.[0]).toBe('1 item is not backed up yet'));
 });
 
