@@ -52,8 +52,8 @@ export function phoneAndServer(options?: object): TestServer {
 let accounts = 0;
 
 /** Launches the app and signs up a new account, without going through the screens. */
-export async function signUp(server: TestServer): Promise<Client & { email: string }> {
-  const client = await launch();
+export async function signUp(server: TestServer, on?: Client): Promise<Client & { email: string }> {
+  const client = on ?? (await launch());
   const email = `owner${++accounts}@example.com`;
   await signUpForTest(client, { serverUrl: server.url, email });
   return { ...client, email };
@@ -67,7 +67,8 @@ export async function enableFolder({ backup }: Client, name = photos.camera): Pr
   await backup.chooseFolder(folder, true);
 }
 
-const PATIENCE_MS = Number(process.env.KEEPSAKE_TEST_PATIENCE_MS ?? 60_000);
+/** Only a guard against a hang. Lower it to see a failure sooner. */
+export const PATIENCE_MS = Number(process.env.KEEPSAKE_TEST_PATIENCE_MS ?? 60_000);
 
 /** Repeats `check` until it stops throwing. */
 export async function eventually<T>(

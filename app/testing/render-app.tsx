@@ -1,10 +1,14 @@
 import { configure, render, type RenderResult } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import App from '../src/App';
+import { PATIENCE_MS } from './phone';
 
 setUpTests();
-// Screens wait on Argon2id and a real server. This only guards against a hang.
-configure({ asyncUtilTimeout: 60_000 });
+// The presets' own window is as wide as a tablet's.
+const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window, screen: window });
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 /** Mounts the whole app on the phone host. Find things in it with `screen`. */
 export function renderApp(): Promise<RenderResult> {

@@ -7,5 +7,7 @@ for (const file of readdirSync(join(__dirname, 'fakes'))) require(`./fakes/${fil
 resetFakes();
 
 // react-native-libsodium announces its own start.
-const { log } = console;
+const { log, error } = console;
 console.log = (...values) => values[0] === 'calling Libsodium.install' || log(...values);
+// The real engine and server update the screens when they are ready, not inside a test's `act`.
+console.error = (...values) => /not wrapped in act/.test(String(values[0])) || error(...values);

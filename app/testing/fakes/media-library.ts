@@ -97,17 +97,18 @@ class Album {
     this.id = id;
   }
 
-  static async getAlbumsMetadata() {
+  static async getAll(): Promise<Album[]> {
     await nativeTurn();
     if (isIos && photos.access !== 'granted') {
       throw coded('ERR_FAILED_TO_GRANT_PERMISSIONS', 'Unable to grant permissions');
     }
     const titles = new Set(visible().flatMap(({ albums }) => albums));
-    return [...titles].map((title) => ({ id: ALBUM_ID + title, title }));
+    return [...titles].map((title) => new Album(ALBUM_ID + title));
   }
 
   async getTitle(): Promise<string> {
-    if ((await this.getAssetCount()) > 0) return this.id.slice(ALBUM_ID.length);
+    const title = this.id.slice(ALBUM_ID.length);
+    if ((await this.getAssetCount()) > 0 && title) return title;
     throw coded('ERR_ALBUM_PROPERTY_NOT_FOUND', `Album with ID=${this.id} does not exist`);
   }
 

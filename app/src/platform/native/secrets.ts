@@ -10,10 +10,10 @@ const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
  * The iOS keychain outlives the app, so whoever installed it again would be signed in. An item counts
  * only beside its empty marker file, which goes with the app.
  */
-async function withItem<T>(name: string, use: (key: string, marker: File) => Promise<T>) {
+async function withItem<T>(name: string, work: (key: string, marker: File) => Promise<T>) {
   const key = `keepsake.${name.replace(/[^a-z0-9.-]/g, (letter) => `_${letter.charCodeAt(0)}_`)}`;
   try {
-    return await use(key, new File(Paths.document, 'keychain', key));
+    return await work(key, new File(Paths.document, 'keychain', key));
   } catch (cause) {
     throw new KeepsakeError('keychain_unavailable', {}, { cause });
   }

@@ -6,18 +6,24 @@ import words from '../../../locales/en/phone.json';
 /** On iOS a new photo is in no album, so the library as a whole stands in for the camera's folder. */
 export const CAMERA_ROLL = 'camera-roll';
 
+const CAMERA_DIRECTORY = /^(Camera|DCIM|\d{3}(ANDRO|MEDIA))$/;
+
 export function queryOf(folderId: string): Query {
   // Android's table also lists music and documents.
   const query = new Query().within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO]);
   return folderId === CAMERA_ROLL ? query : query.album(new Album(folderId));
 }
 
-function named(title: string): string {
-  return title.trim() || words.untitledAlbum;
-}
-
+/** Throws if there is no such album. */
 export async function titleOf(folderId: string): Promise<string> {
-  return folderId === CAMERA_ROLL ? words.cameraRoll : named(await new Album(folderId).getTitle());
+  if (folderId === CAMERA_ROLL) return words.cameraRoll;
+  const album = new Album(folderId);
+  const title = await album.getTitle().catch(async (error: unknown) => {
+    // Android gives the same error for the storage's top directory, which has files but no name.
+    if ((await album.getAssetCount()) === 0) throw error;
+    return '';
+  });
+  return title.trim() || words.untitledAlbum;
 }
 
 /** Only an album can be counted, so this finds the library's last position instead of listing it. */
@@ -36,21 +42,25 @@ async function countLibrary(): Promise<number> {
   return count;
 }
 
+/** Null for an Android directory that holds only music or documents. */
+async function describe(album: Album): Promise<SourceFolder | null> {
+  const isAndroid = Platform.OS === 'android';
+  if (isAndroid && (await queryOf(album.id).limit(1).exeForMetadata()).length === 0) return null;
+  const [name, count] = await Promise.all([titleOf(album.id), album.getAssetCount()]);
+  return { id: album.id, name, count, suggested: isAndroid && CAMERA_DIRECTORY.test(name) };
+}
+
 /**
  * iOS lists only the user's own albums here. iCloud shared albums, which hold reduced copies, and
  * smart albums such as Hidden are never offered.
  */
 export async function listFolders(access: SourceAccess): Promise<SourceFolder[]> {
   const isApple = Platform.OS === 'ios';
-  const albums = isApple && access === 'limited' ? [] : await Album.getAlbumsMetadata();
-  const folders: SourceFolder[] = await Promise.all(
-    albums.map(async ({ id, title }) => ({
-      id,
-      name: named(title),
-      count: await new Album(id).getAssetCount().catch(() => undefined),
-      suggested: !isApple && /^(Camera|DCIM|\d{3}(ANDRO|MEDIA))$/.test(title),
-    })),
-  );
+  // Not `getAlbumsMetadata`, which on Android repeats each album once for every file in it.
+  const albums = isApple && access === 'limited' ? [] : await Album.getAll();
+  // An album may be deleted while it is being described.
+  const described = await Promise.all(albums.map((album) => describe(album).catch(() => null)));
+  const folders = described.filter((folder) => folder !== null);
   if (isApple) {
     const count = await countLibrary();
     folders.push({ id: CAMERA_ROLL, name: words.cameraRoll, count, suggested: true });

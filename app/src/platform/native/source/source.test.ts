@@ -263,6 +263,17 @@ onIos('on iOS', () => {
     expect(photos.downloads).toHaveLength(3);
   });
 
+  it('gives a slow-motion video’s original even when there is no room to render it', async () => {
+    const { bytes } = photos.add({ name: 'slow.mov', slowMotion: true });
+    expect((await contents(await openOnly())).map(([role]) => role)).toEqual(['original', 'edit']);
+    disk.freeBytes = 100 * 1024 * 1024;
+    const opened = await openOnly();
+    expect(await opened.files[0]!.read(0, bytes.length)).toEqual(bytes);
+    await failsWith(opened.files[1]!.read(0, 1), 'disk_full');
+    await opened.close();
+    expect(disk.filesIn(disk.temporary)).toEqual([]);
+  });
+
   it('refuses a reduced copy in place of the original', async () => {
     photos.add({ name: 'a.mov' }).beforeOpen = () => '/var/mobile/Media/IMG_1.medium.MP4';
     await failsWith(openOnly(), 'source_in_cloud');
@@ -318,6 +329,13 @@ onAndroid('on Android', () => {
     const opened = await createSource(settings, clock).open(asset!, options);
     expect(opened.files[0]!.size).toBe(8192);
     await opened.close();
+  });
+
+  it('offers a directory without a name, and none without photos', async () => {
+    photos.add({ album: '' });
+    photos.add({ album: 'Music', name: 'song.mp3' });
+    expect(await source.folders()).toMatchObject([{ name: 'Untitled album', count: 1 }]);
+    expect(await scan(await folderId('Untitled album'))).toHaveLength(1);
   });
 
   it('tells an emptied folder from one whose card was taken out', async () => {

@@ -1,6 +1,6 @@
 import type { HttpReply, HttpRequest } from '@keepsake/core/ports/transport';
 import type { File, UploadType } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { Attempt, Send } from './attempt';
 import { withStaged } from './staging';
@@ -10,6 +10,22 @@ const UNMETERED_UPLOAD = 2 as UploadType;
 
 function pathOf(file: File): string {
   return decodeURIComponent(new URL(file.uri).pathname);
+}
+
+let streaming = 0;
+
+/**
+ * blob-util never removes a request's progress listener. Through our callbacks that would keep every
+ * request's body in memory for good.
+ */
+async function finished<T>(task: Promise<T>): Promise<T> {
+  streaming++;
+  try {
+    return await task;
+  } finally {
+    void Object.assign(task, { onProgress: undefined, onUploadProgress: undefined });
+    if (--streaming === 0) DeviceEventEmitter.removeAllListeners('ReactNativeBlobUtilProgress');
+  }
 }
 
 /** Streams from one file to another, for as long as the app runs. */
@@ -30,7 +46,7 @@ function stream(request: HttpRequest, body: File, attempt: Attempt): Promise<Htt
     void task.progress(attempt.onProgress);
     void task.uploadProgress(attempt.onProgress);
     attempt.signal.addEventListener('abort', () => void task.cancel());
-    const { status } = (await task).info();
+    const { status } = (await finished(task)).info();
     return { status, body: await reply.bytes() };
   });
 }

@@ -16,12 +16,12 @@ export function sweepStaged(): void {
 }
 
 /**
- * Lends `use` a file that holds these pieces. The native clients take and give bytes only as files
+ * Lends `work` a file that holds these pieces. The native clients take and give bytes only as files
  * or as base64. Only ciphertext is staged, and for one request at a time.
  */
 export async function withStaged<T>(
   pieces: Uint8Array[],
-  use: (file: File) => Promise<T>,
+  work: (file: File) => Promise<T>,
 ): Promise<T> {
   // blob-util on iOS ignores a failed write, which would look like a damaged download.
   requireSpace(ROOM_BYTES);
@@ -34,7 +34,7 @@ export async function withStaged<T>(
     } finally {
       handle.close();
     }
-    return await use(file);
+    return await work(file);
   } catch (cause) {
     throw isDiskFull(cause) ? new KeepsakeError('disk_full', {}, { cause }) : cause;
   } finally {
