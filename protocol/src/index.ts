@@ -1,6 +1,7 @@
 export * from './account/index.ts';
 export * from './chunks.ts';
 export * from './collections.ts';
+export * from './documents.ts';
 export * from './error-reply.ts';
 export * from './errors.ts';
 export * as field from './fields.ts';
