@@ -1,11 +1,12 @@
 import { KeepsakeError, codeOf, type Tile } from '@keepsake/core';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { errorText } from '../../i18n';
 import { useThumbnail } from '../../lib/library/reads';
+import { AT_REST } from './geometry';
 import { Loading, Problem } from './PageNotes';
 import { Player } from './Player';
 import { useMedia } from './use-media';
@@ -16,7 +17,10 @@ interface Props {
   tile: Tile;
   /** False for a neighbour, which loads its still ahead and nothing else. */
   active: boolean;
-  zoomStyle: Zoom['style'] | undefined;
+  /** The page on show has its original, so a neighbour's no longer competes with it. */
+  mayLoadAhead: boolean;
+  zoom: Zoom;
+  onLoaded(itemId: string): void;
   onPlayback(playback: Playback | null): void;
   onDownload(): void;
 }
@@ -27,28 +31,42 @@ const PICTURE = { contentFit: 'contain', cachePolicy: 'memory', draggable: false
 
 /** The thumbnail at once, then the original over it. */
 function Attempt(props: Props & { onRetry(): void }): ReactElement {
-  const { tile, active, zoomStyle, onPlayback, onDownload, onRetry } = props;
+  const { tile, active, mayLoadAhead, zoom, onLoaded, onPlayback, onDownload, onRetry } = props;
   const { t } = useTranslation('viewer');
   const isVideo = tile.type === 'video';
   const thumbnail = useThumbnail(tile);
   const [drawn, setDrawn] = useState<'no' | 'yes' | 'failed'>('no');
   const [player, setPlayer] = useState<PlayerState>('loading');
+  const [hasBegun, setHasBegun] = useState(false);
+  if (!hasBegun && (active || mayLoadAhead)) setHasBegun(true);
   const main = useMedia(
     tile.id,
     isVideo ? 'video' : 'still',
-    !tile.waiting && (active || !isVideo),
+    !tile.waiting && (isVideo ? active : hasBegun),
   );
   const motion = useMedia(tile.id, 'motion', active && !isVideo && main.state !== 'loading');
+  const { x, y, scale } = zoom;
+  const zoomed = useAnimatedStyle(() => {
+    const pose = active ? { x: x.get(), y: y.get(), scale: scale.get() } : AT_REST;
+    return { transform: [{ translateX: pose.x }, { translateY: pose.y }, { scale: pose.scale }] };
+  });
+
+  const isLoaded = tile.waiting || main.state !== 'loading';
+  useEffect(() => {
+    if (active && isLoaded) onLoaded(tile.id);
+  }, [active, isLoaded, onLoaded, tile.id]);
 
   const cannotDecode = drawn === 'failed' || player === 'unplayable' || main.state === 'absent';
   const error = main.state === 'failed' ? main.error : cannotDecode && UNSUPPORTED;
   const isShown = isVideo ? player === 'ready' : drawn === 'yes';
 
+  // With a thumbnail to look at, as when offline, a note keeps out of its way.
   function note(): ReactElement | null {
     if (codeOf(error) === 'unsupported') {
       const title = t(isVideo ? 'problem.videoTitle' : 'problem.stillTitle');
       return (
         <Problem
+          low={!!thumbnail}
           name={tile.name}
           title={title}
           message={t('problem.safe')}
@@ -58,7 +76,6 @@ function Attempt(props: Props & { onRetry(): void }): ReactElement {
     }
     if (error || player === 'stopped') {
       const message = error ? errorText(error) : t('problem.stopped');
-      // With a thumbnail to look at, as when offline, the note keeps out of its way.
       return (
         <Problem
           low={!!thumbnail}
@@ -74,7 +91,7 @@ function Attempt(props: Props & { onRetry(): void }): ReactElement {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.inert, zoomStyle ?? styles.unzoomed]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.inert, zoomed]}>
         {/* It goes once covered, since it would show through a transparent original. */}
         {!!thumbnail && (isVideo || !isShown) && (
           <Image {...PICTURE} source={thumbnail} alt="" style={StyleSheet.absoluteFill} />
@@ -118,5 +135,4 @@ export function Page(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  unzoomed: { transform: [{ scale: 1 }] },
 });

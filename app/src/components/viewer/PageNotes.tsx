@@ -24,10 +24,10 @@ export function Loading({ progress }: { progress: number | undefined }): ReactEl
   return (
     <View style={[styles.place, styles.low]}>
       <View style={styles.pill}>
-        <Text variant="footnote">{t('decrypting')}</Text>
+        <Text variant="footnote">{t('loading')}</Text>
         {progress !== undefined && progress < 1 ? (
           <View style={styles.bar}>
-            <ProgressBar value={progress} label={t('decrypting')} height={4} />
+            <ProgressBar value={progress} label={t('loading')} height={4} />
           </View>
         ) : (
           <ActivityIndicator aria-hidden size="small" color={overPicture.text} />
@@ -60,7 +60,7 @@ export function Problem({
   return (
     <View style={[styles.place, low && styles.low]}>
       <View role="status" style={styles.card}>
-        {!!name && (
+        {!!name && !low && (
           <View style={styles.file}>
             <Icon name="document-outline" size={32} tone="secondary" />
             <Text variant="footnote" tone="secondary" mono center numberOfLines={2}>

@@ -29,7 +29,10 @@ export function Player({ url, kind, onPlayback, onState }: Props): ReactElement 
       const explain = (): void => toast(t('playback.liveFailed'));
       onPlayback({ ...playback, play: explain, toggle: explain });
     }
-    return () => onPlayback(null);
+    return () => {
+      onPlayback(null);
+      report('loading');
+    };
   }, [state, kind, playback, onPlayback, t]);
 
   const isShown = state === 'ready' && (kind === 'video' || isPlaying);

@@ -1,4 +1,3 @@
-import { useEvent } from 'expo';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +6,7 @@ import { formatClock } from '../../lib/format';
 import { overPicture, radius, size, space, themed } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { usePosition, type Playback } from './use-playback';
+import { useReading, type Playback } from './use-playback';
 
 const STEP_SECONDS = 5;
 const KNOB = 14;
@@ -17,15 +16,7 @@ export function VideoControls({ playback }: { playback: Playback }): ReactElemen
   const { t } = useTranslation('viewer');
   const styles = useStyles();
   const { player } = playback;
-  const [first] = useState(() => ({
-    isPlaying: player.playing,
-    muted: player.muted,
-    duration: player.duration,
-  }));
-  const { isPlaying } = useEvent(player, 'playingChange', first);
-  const { muted } = useEvent(player, 'mutedChange', first);
-  const position = usePosition(player);
-  const length = Number.isFinite(first.duration) ? first.duration : 0;
+  const { currentTime: position, duration: length, playing: isPlaying, muted } = useReading(player);
   const [width, setWidth] = useState(1);
   const [dragged, setDragged] = useState<number | null>(null);
   const at = Math.min(length, dragged ?? position);

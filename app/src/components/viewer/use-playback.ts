@@ -1,8 +1,9 @@
 import { useVideoPlayer, type VideoPlayer, type VideoView } from 'expo-video';
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { shallow } from 'zustand/shallow';
 import { hasPicture, startPlaying } from './player-quirks';
 
-const TICK_SECONDS = 0.1;
+const TICK_MS = 80;
 const END_SECONDS = 0.05;
 
 /** What the bars and the keyboard can do with the video on show. */
@@ -48,18 +49,25 @@ export function usePlayback(
   return { playback, state, view };
 }
 
-/** Follows the player by asking it, since the web player's own timer outlives it. */
-export function usePosition(player: VideoPlayer): number {
-  const [seconds, setSeconds] = useState(0);
+export type Reading = Pick<VideoPlayer, 'currentTime' | 'duration' | 'playing' | 'muted'>;
+
+function readingOf({ currentTime, duration, playing, muted }: VideoPlayer): Reading {
+  return { currentTime, duration: Number.isFinite(duration) ? duration : 0, playing, muted };
+}
+
+/** Asks the player again and again, since it may start before anyone can listen to it. */
+export function useReading(player: VideoPlayer): Reading {
+  const [reading, setReading] = useState(() => readingOf(player));
   useEffect(() => {
     const timer = setInterval(() => {
       try {
-        setSeconds(player.currentTime);
+        const now = readingOf(player);
+        setReading((before) => (shallow(before, now) ? before : now));
       } catch {
         // A native player is released a moment before the controls that show it unmount.
       }
-    }, TICK_SECONDS * 1000);
+    }, TICK_MS);
     return () => clearInterval(timer);
   }, [player]);
-  return seconds;
+  return reading;
 }

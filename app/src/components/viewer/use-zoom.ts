@@ -1,12 +1,6 @@
 import { useLayoutEffect, useMemo } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
-import {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type AnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { AT_REST, scaledAbout, settled, type Point, type Pose, type Size } from './geometry';
 
 const GLIDE = { duration: 220 };
@@ -17,7 +11,6 @@ export interface Zoom {
   y: SharedValue<number>;
   picture: Size;
   frame: Size;
-  style: AnimatedStyle<ViewStyle>;
   /** These three also run on the interface's thread. */
   pose(): Pose;
   jumpTo(pose: Pose): void;
@@ -35,9 +28,6 @@ export function useZoom(
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
-  }));
 
   const moves = useMemo(
     () => ({
@@ -77,5 +67,5 @@ export function useZoom(
     (focus ? moves.jumpTo : moves.glideTo)(to);
   }
 
-  return { scale, x, y, picture, frame, style, ...moves, zoomBy };
+  return { scale, x, y, picture, frame, ...moves, zoomBy };
 }

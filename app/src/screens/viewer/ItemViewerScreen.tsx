@@ -44,9 +44,10 @@ function Viewer({ navigation, route }: ScreenProps<'ItemViewer'>): ReactElement 
   const [barsShown, setBarsShown] = useState(true);
   const [infoShown, setInfoShown] = useState(false);
   const [playback, setPlayback] = useState<Playback | null>(null);
+  const [loadedId, setLoadedId] = useState<string | null>(null);
   const isFocused = useIsFocused();
   const close = (): void => navigation.goBack();
-  const showInfo = (): void => setInfoShown(item !== undefined);
+  const showInfo = (): void => setInfoShown(current?.waiting === false);
 
   useEffect(() => {
     if (total === 0) navigation.goBack();
@@ -105,7 +106,9 @@ function Viewer({ navigation, route }: ScreenProps<'ItemViewer'>): ReactElement 
           <Page
             tile={tile}
             active={active && isFocused}
-            zoomStyle={active ? zoom.style : undefined}
+            mayLoadAhead={loadedId === id}
+            zoom={zoom}
+            onLoaded={setLoadedId}
             onPlayback={setPlayback}
             onDownload={() => download([tile.id])}
           />

@@ -1,6 +1,6 @@
 import { find } from '@keepsake/core/media/bytes';
 import { isHeic } from '@keepsake/core/media/kinds';
-import { heicPixels } from '@keepsake/core/previews/heic';
+import { heicPixels, upright } from '@keepsake/core/previews/heic';
 import {
   BLURHASH,
   CONVERTED,
@@ -20,6 +20,9 @@ type Read = (offset: number, length: number) => Promise<Uint8Array>;
 /** The name of an iPhone's colour profile, in the UTF-16 that the profile uses. */
 const DISPLAY_P3 = [...'Display P3'].join('\0');
 const PROFILE_WITHIN_BYTES = 64 * 1024;
+const TIFF_TAG = { width: 256, height: 257, compression: 259, orientation: 274 };
+/** None, the two kinds of fax, LZW, JPEG, Deflate and PackBits. */
+const TIFF_COMPRESSIONS = [1, 3, 4, 5, 7, 8, 32773];
 
 async function heicPicture(bytes: Uint8Array): Promise<Picture> {
   const { default: library } = await import('heic-decode');
@@ -31,6 +34,26 @@ async function heicPicture(bytes: Uint8Array): Promise<Picture> {
   return createImageBitmap(new ImageData(pixels.data, pixels.width, pixels.height, { colorSpace }));
 }
 
+async function tiffPicture(bytes: Uint8Array): Promise<Picture> {
+  const { default: tiff } = await import('utif2');
+  const { buffer } = new Uint8Array(bytes);
+  const page = tiff.decode(buffer)[0]!;
+  const tag = (id: number): number | undefined => (page[`t${id}`] as number[] | undefined)?.[0];
+  if (!(tag(TIFF_TAG.width)! * tag(TIFF_TAG.height)! <= MAX_PIXELS))
+    throw new RangeError('Too many pixels');
+  // It leaves a picture black, rather than fail, when it does not know the compression.
+  if (!TIFF_COMPRESSIONS.includes(tag(TIFF_TAG.compression) ?? 1))
+    throw new Error('Unknown compression');
+  tiff.decodeImage(buffer, page);
+  const stored = {
+    width: page.width,
+    height: page.height,
+    data: new Uint8ClampedArray(tiff.toRGBA8(page)),
+  };
+  const { data, width, height } = upright(stored, tag(TIFF_TAG.orientation) ?? 1);
+  return createImageBitmap(new ImageData(data, width, height));
+}
+
 /** The browser's own decoder goes first: Safari's reads HEIC, and much faster than WebAssembly. */
 async function stillPicture(bytes: Uint8Array, mime: string): Promise<Picture> {
   try {
@@ -38,6 +61,7 @@ async function stillPicture(bytes: Uint8Array, mime: string): Promise<Picture> {
       imageOrientation: 'from-image',
     });
   } catch (error) {
+    if (mime === 'image/tiff') return tiffPicture(bytes);
     if (!isHeic(mime)) throw error;
     return heicPicture(bytes);
   }
