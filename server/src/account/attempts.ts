@@ -61,8 +61,11 @@ export class Attempts {
   async count(limit: Limit): Promise<void> {
     const { key } = this.row;
     const failures = this.row.failures + 1;
-    const blocked_until = this.turn.now + waitAfter(failures, limit);
-    this.row = { key, failures, blocked_until, forget_at: blocked_until + limit.memoryMs };
+    const wait = waitAfter(failures, limit);
+    const end = this.turn.now + wait;
+    // Not `end` when there is no wait: a turn whose clock is behind ours would take it for one.
+    const blocked_until = wait > 0 ? end : 0;
+    this.row = { key, failures, blocked_until, forget_at: end + limit.memoryMs };
     await this.turn.db.updateTable('attempts').set(this.row).where('key', '=', key).execute();
   }
 

@@ -252,6 +252,14 @@ describe('wrong codes', () => {
     expect((await ada.security()).events[0]!.kind).toBe('wrong_codes');
   });
 
+  test('below the limit hold nobody back, even on a process whose clock is behind', async () => {
+    const server = await serverForTest();
+    const ada = await Person.withTwoFactor(server);
+    await guess(ada);
+    server.clock.advance(-1000);
+    expect(await outcome(ada.logInWithCode(ada.backupCodes[0]))).toBe('ok');
+  });
+
   test('cannot be added by someone without the first factor', async () => {
     const ada = await Person.withTwoFactor(await serverForTest());
     const blind = () => ada.call(finishLogIn, { challenge: random(), factor: { code: '000000' } });
