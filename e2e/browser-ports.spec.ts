@@ -30,7 +30,7 @@ const site = createServer(async ({ url = '' }, response) => {
 
 test.beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), 'keepsake-ports-'));
-  const only = ['{crypto,storage}/*.worker.ts', 'testing/checks.ts'];
+  const only = ['{crypto,storage,transport}/*.worker.ts', 'testing/checks.ts'];
   workers = await bundleWorkers(folder, { only, minify: false });
   await once(site.listen(0, '127.0.0.1'), 'listening');
   origin = `http://127.0.0.1:${(site.address() as AddressInfo).port}`;

@@ -1,11 +1,12 @@
-/** Starts the bundle of a `NAME.worker.ts`. All of a build's workers lie in one folder. */
-export function startWorker(name: string): Worker {
+/** Where the bundle of a `NAME.worker.ts` is. All of a build's workers lie in one folder. */
+export function workerUrl(name: string): string {
   const folder =
     typeof document === 'undefined'
       ? '.'
       : document.querySelector<HTMLMetaElement>('meta[name=keepsake-workers]')!.content;
-  return new Worker(new URL(`${name}.js`, new URL(folder, location.href)), {
-    type: 'module',
-    name,
-  });
+  return new URL(`${name}.js`, new URL(folder, location.href)).href;
+}
+
+export function startWorker(name: string): Worker {
+  return new Worker(workerUrl(name), { type: 'module', name });
 }
