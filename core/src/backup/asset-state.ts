@@ -29,7 +29,6 @@ const HOLDS: Partial<Record<ErrorCode, WaitReason>> = {
 /** Causes that only this asset has to wait for. */
 const WAITS: Partial<Record<ErrorCode, { reason: WaitReason; ms: number }>> = {
   source_changed: { reason: 'retry', ms: SETTLE_MS },
-  source_in_cloud: { reason: 'cloud', ms: LONG_WAIT_MS },
   source_unavailable: { reason: 'folder_unavailable', ms: LONG_WAIT_MS },
   disk_full: { reason: 'low_storage', ms: LONG_WAIT_MS },
 };
@@ -67,6 +66,15 @@ export function afterError(thrown: unknown, failures: number, now: number): Asse
   }
 
   if (failures + 1 >= MAX_FAILURES || error === 'pick_again') return { name: 'failed', error };
+  if (error === 'source_in_cloud') {
+    return {
+      name: 'pending',
+      failures: failures + 1,
+      retryAt: now + LONG_WAIT_MS,
+      reason: 'cloud',
+      error,
+    };
+  }
   const retryAt = now + FIRST_BACK_OFF_MS * 4 ** failures;
   return { name: 'pending', failures: failures + 1, retryAt, reason: 'retry', error };
 }

@@ -16,6 +16,8 @@ export interface BackupTools {
   openUploads: OpenUploads;
   /** Counts the plain bytes that are held in memory. */
   memory: Budget;
+  /** The part of `memory` that large files may hold, so that a stuck one leaves room for photos. */
+  largeShare: Budget;
   locks: KeyedLock;
 }
 

@@ -21,6 +21,7 @@ import { Runner } from './runner.ts';
 import { backupSchema } from './schema.ts';
 
 const STATUS_MS = 200;
+const LARGE_SHARE = 0.75;
 const DEFAULT_SETTINGS: BackupSettings = { videos: true, wifiOnly: true, paused: false };
 
 export interface BackupParts {
@@ -65,6 +66,7 @@ export class Backup {
       known: new KnownFiles(db, library.store),
       openUploads: new OpenUploads(scope, library),
       memory: new Budget(host.capacity.bytesAtOnce),
+      largeShare: new Budget(host.capacity.bytesAtOnce * LARGE_SHARE),
       locks: new KeyedLock(),
     };
     this.runner = new Runner(tools, this.queue, {

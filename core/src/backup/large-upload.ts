@@ -18,7 +18,7 @@ import type { Attempt, BackupTools } from './attempt.ts';
  * by itself, so photos take turns with a large video instead of waiting behind it.
  */
 async function eachRun(
-  { scope, memory, uploader }: BackupTools,
+  { scope, memory, largeShare, uploader }: BackupTools,
   file: ByteSource,
   wanted: (chunk: number) => boolean,
   work: (run: Run, bytes: Uint8Array) => Promise<void>,
@@ -34,9 +34,11 @@ async function eachRun(
       while (next < total && wanted(next) && next - first < uploader.channel.runChunks) next++;
       const run = { first, count: next - first };
       const length = plainLength(file.size, run);
-      await memory.spend(length, async () => {
-        if (errors.length === 0) await work(run, await file.read(first * CHUNK_BYTES, length));
-      });
+      await largeShare.spend(length, () =>
+        memory.spend(length, async () => {
+          if (errors.length === 0) await work(run, await file.read(first * CHUNK_BYTES, length));
+        }),
+      );
     }
   }
   const workers = Array.from({ length: scope.host.capacity.requestsAtOnce + 1 }, worker);

@@ -117,11 +117,11 @@ export async function forgetMoved(db: Database): Promise<void> {
   const vanished = `${inState('skipped')} AND reason = 'source_deleted'`;
   const [any] = await db.all(`SELECT 1 FROM assets WHERE ${vanished} LIMIT 1`);
   if (!any) return;
-  const likeness = `size, asset ->> '$.modifiedAt'`;
+  const likeness = `coalesce(size, name), asset ->> '$.modifiedAt'`;
   const moved = await db.all<{ id: string }>(
     `SELECT id FROM assets WHERE ${vanished} AND (${likeness}) IN (
       SELECT ${likeness} FROM assets WHERE reason IS NOT 'source_deleted'
-        AND size IN (SELECT size FROM assets WHERE ${vanished}))`,
+        AND coalesce(size, name) IN (SELECT coalesce(size, name) FROM assets WHERE ${vanished}))`,
   );
   const rows = moved.map(({ id }) => [id]);
   await db.write([

@@ -7,6 +7,8 @@ export type View =
   | { name: 'gallery' }
   | { name: 'favourites' }
   | { name: 'album'; albumId: string }
+  /** These items, as far as they are in the gallery. For search results and the like. */
+  | { name: 'items'; ids: string[] }
   | { name: 'hidden' }
   | { name: 'trash' };
 

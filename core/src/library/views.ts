@@ -1,4 +1,5 @@
 import type { Database, SqlValue } from '../ports/database.ts';
+import { IN_LIST } from '../store/state.ts';
 import type { DayCount, Tile, TileWindow, View } from './api.ts';
 
 interface Selection {
@@ -26,6 +27,11 @@ async function select(db: Database, view: View): Promise<Selection> {
   switch (view.name) {
     case 'album':
       return selectAlbum(db, view.albumId);
+    case 'items':
+      return {
+        from: `items WHERE id ${IN_LIST} AND +place = 'gallery'`,
+        values: [JSON.stringify(view.ids)],
+      };
     case 'favourites':
       return { from: `items WHERE place = 'gallery' AND owned = 1 AND favourite = 1`, values: [] };
     case 'trash':
