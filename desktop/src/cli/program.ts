@@ -11,6 +11,7 @@ const MODULES: [names: string[], load: Loader][] = [
     () => import('../commands/account/index.ts'),
   ],
   [['backup'], () => import('../commands/backup/index.ts')],
+  [['import'], () => import('../commands/import/index.ts')],
   [['status'], () => import('../commands/status.ts')],
   [['list'], () => import('../commands/list.ts')],
   [['trash', 'restore'], () => import('../commands/trash.ts')],

@@ -3,6 +3,7 @@ import { hostname } from 'node:os';
 import { join } from 'node:path';
 import { systemClock, type Capacity, type Clock } from '@keepsake/core/ports/device';
 import type { Host } from '@keepsake/core/ports/host';
+import { ImportSource } from '../import/source.ts';
 import { createCrypto, type CryptoOptions } from './crypto/index.ts';
 import { createDatabases } from './databases.ts';
 import { createExports } from './exports/index.ts';
@@ -36,6 +37,7 @@ export interface NodeHostOptions extends CryptoOptions, TransportOptions, Pictur
 }
 
 export interface NodeHost extends Host {
+  imports: ImportSource;
   /** Call it after the engine has closed. */
   close(): Promise<void>;
 }
@@ -50,6 +52,7 @@ export async function openNodeHost(options: NodeHostOptions): Promise<NodeHost> 
   const settings = openKeyValueFile(join(home, 'settings.db'));
   const secretsFile = openKeyValueFile(join(home, 'secrets.db'));
   const source = createFolderSource({ excluded: [home], settleMs: options.settleMs });
+  const imports = new ImportSource(join(home, 'import'));
   const pictures = createPictures(options);
 
   return {
@@ -61,7 +64,8 @@ export async function openNodeHost(options: NodeHostOptions): Promise<NodeHost> 
     settings,
     secrets: createSecrets(secretsFile, options.keychain === false ? null : systemKeychain),
     transport: transport.send,
-    source: takingTurns(source, join(home, 'large-files.lock')),
+    source: takingTurns(imports.around(source), join(home, 'large-files.lock')),
+    imports,
     pictures,
     exports: createExports(),
     // Node cannot tell a metered link, and a failed request shows that there is none.

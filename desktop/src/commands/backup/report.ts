@@ -33,8 +33,13 @@ function summary(report: BackupReport): string[] {
   return lines;
 }
 
-export function printReport(command: Command, report: BackupReport): void {
-  const json = {
+interface ReportJson extends Omit<BackupReport, 'skipped' | 'failed'> {
+  skipped: { path: string; reason: string; code?: string }[];
+  failed: { path: string; error: string; code?: string }[];
+}
+
+export function reportJson(report: BackupReport): ReportJson {
+  return {
     ...report,
     skipped: report.skipped.map(({ path, reason }) => ({
       path,
@@ -47,8 +52,12 @@ export function printReport(command: Command, report: BackupReport): void {
       code: error,
     })),
   };
-  printResult(command, json, () => [
-    ...[...report.skipped, ...report.failed].map(problemLine),
-    ...summary(report),
-  ]);
+}
+
+export function reportLines(report: BackupReport): string[] {
+  return [...[...report.skipped, ...report.failed].map(problemLine), ...summary(report)];
+}
+
+export function printReport(command: Command, report: BackupReport): void {
+  printResult(command, reportJson(report), () => reportLines(report));
 }
