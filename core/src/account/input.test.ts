@@ -19,7 +19,7 @@ test.each([
   ['http://127.0.0.1.example.com', 'insecure_server_url'],
   ['http://localhost.example.com', 'insecure_server_url'],
   ['http://192.168.1.4', 'insecure_server_url'],
-  ['https://name:secret@example.com', 'invalid_server_url'],
+  ['https://name:secret@example.com', 'invalid_server_url'], // secretlint-disable-line
   ['ada@example.com', 'invalid_server_url'],
   ['ftp://example.com', 'invalid_server_url'],
   ['my server', 'invalid_server_url'],
