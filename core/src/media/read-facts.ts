@@ -43,9 +43,10 @@ function cameraOf(tags: Tags): string | undefined {
 async function tagsOf(file: ByteSource, head: Uint8Array, mime: string): Promise<Tags> {
   const source = watchReads(file, MAX_TAG_BYTES);
   let tags: Tags = {};
+  // Outside the catch: a record is permanent, so a parser that did not load is worth another try.
+  const read =
+    kindOfMime(mime) === 'image' ? stillTags : (await import('./video-tags.ts')).videoTags;
   try {
-    const read =
-      kindOfMime(mime) === 'image' ? stillTags : (await import('./video-tags.ts')).videoTags;
     tags = await read(source, head, mime);
   } catch {
     // A file whose tags make no sense is backed up all the same, dated by the next source.
