@@ -1,4 +1,5 @@
 import { parse, stringify } from 'devalue';
+import type { ImportCalls } from './desktop-import.ts';
 import type { ClientEvent } from './events.ts';
 import { fromFailure, toFailure, type ClientCall } from './remote.ts';
 
@@ -28,7 +29,7 @@ export interface DirectoryListing extends NamedPath {
 export type Shortcut = 'launcher' | 'startUp';
 
 /** What the desktop process does for its window. */
-export interface DesktopCalls {
+export interface DesktopCalls extends ImportCalls {
   call: ClientCall;
   /** Null lists the home folder. */
   list(path: string | null): Promise<DirectoryListing>;

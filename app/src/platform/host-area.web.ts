@@ -1,8 +1,12 @@
 import type { Area } from '../navigation/types';
+import { ImportRow, importScreen } from '../screens/import/routes';
 import { isDesktopWindow } from './web/desktop';
 import { LauncherRow, QuitRow, StartUpRow } from './web/desktop/DesktopRows';
 
 /** What the host itself adds to the shell. */
 export const hostArea: Area = isDesktopWindow
-  ? { settingsRows: { backup: [StartUpRow], account: [LauncherRow, QuitRow] } }
+  ? {
+      screens: [importScreen],
+      settingsRows: { backup: [StartUpRow], library: [ImportRow], account: [LauncherRow, QuitRow] },
+    }
   : {};

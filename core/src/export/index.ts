@@ -12,6 +12,8 @@ export interface Exports {
 export async function openExports(
   parts: ExportParts & { scope: AccountScope; automatic: boolean },
 ): Promise<Exports> {
+  // What cannot be removed now is tried again at the next start.
+  await parts.scope.host.exports.sweep().catch(() => undefined);
   const jobs = new Jobs(parts);
   const keeper = new MirrorKeeper(parts.scope, jobs);
   await keeper.load(parts.automatic);

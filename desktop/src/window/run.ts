@@ -7,6 +7,7 @@ import { withDevice, type Device } from '../cli/device.ts';
 import { CommandError } from '../cli/failure.ts';
 import { homeFolder } from '../cli/home.ts';
 import { note } from '../cli/output.ts';
+import { importCalls } from '../import/window-calls.ts';
 import { newSecret } from './admission.ts';
 import { listDirectory, makeFolder } from './browse.ts';
 import { claimInstance } from './instance.ts';
@@ -52,9 +53,10 @@ export async function runDesktop({ window }: { window: boolean }): Promise<void>
   }
 
   const served = new ServedFiles(newSecret);
-  const serve = async ({ engine, stopped }: Device): Promise<void> => {
+  const serve = async ({ engine, host, stopped }: Device): Promise<void> => {
     let quit = (): void => undefined;
     const quitting = new Promise<void>((resolve) => (quit = resolve));
+    const imports = importCalls(engine, host.imports);
     const loopback = await startLoopback({
       webDir,
       served,
@@ -64,6 +66,7 @@ export async function runDesktop({ window }: { window: boolean }): Promise<void>
         call: answerCalls(engine.client),
         list: listDirectory,
         makeFolder,
+        ...imports,
         ...shortcutCalls(thisComputer(home, webDir)),
         // The window hears the answer first.
         quit: async () => void setImmediate(quit),
@@ -78,6 +81,7 @@ export async function runDesktop({ window }: { window: boolean }): Promise<void>
       await Promise.race([quitting, stopped]);
     } finally {
       await loopback.close();
+      await imports.endImport();
     }
   };
 

@@ -1,11 +1,11 @@
-import { KeepsakeError, type ChosenFolder } from '@keepsake/core';
+import { KeepsakeError } from '@keepsake/core';
 import type { ImportCalls, ImportState } from '@keepsake/core/desktop-import';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBox, ProgressBar, Screen, SettingsGroup } from '../../components';
 import { SettingsRow, Spinner, SwitchRow, Text } from '../../components';
-import { chooseDesktopFile, chooseDesktopFolder, desktopEngine } from '../../platform/web/desktop';
+import { chooseDesktopFolder, desktopEngine } from '../../platform/web/desktop';
 import { useBackupStatus } from '../../state/engine';
 import { Report, Summary } from './Outcomes';
 
@@ -42,23 +42,16 @@ export function ImportScreen(): ReactElement {
       call((await desktopEngine()).desktop),
     onSettled: () => query.refetch(),
   });
-  const survey = (choose: () => Promise<ChosenFolder | null>) => () =>
+  const survey = (): void =>
     step.mutate(async (calls) => {
-      const chosen = await choose();
+      const chosen = await chooseDesktopFolder();
       if (chosen) await calls.surveyImport([chosen.id]);
     });
   const state = query.data ?? { name: 'idle' };
   const isAtStart = state.name === 'idle' || state.name === 'failed';
 
   const footer = isAtStart ? (
-    <>
-      <Button
-        icon="folder-outline"
-        label={t('chooseFolder')}
-        onPress={survey(chooseDesktopFolder)}
-      />
-      <Button kind="secondary" label={t('chooseArchive')} onPress={survey(chooseDesktopFile)} />
-    </>
+    <Button icon="folder-outline" label={t('chooseFolder')} onPress={survey} />
   ) : (
     <>
       {state.name === 'ready' && (

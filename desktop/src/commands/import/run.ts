@@ -3,7 +3,7 @@ import { withDevice, type Device } from '../../cli/device.ts';
 import { CommandError, EXIT } from '../../cli/failure.ts';
 import { counted, note, printResult } from '../../cli/output.ts';
 import { createProgress } from '../../cli/progress.ts';
-import { canPrompt, confirmOnTerminal } from '../../cli/prompts.ts';
+import { askText, canPrompt } from '../../cli/prompts.ts';
 import { surveyImport, type Survey } from '../../import/importer.ts';
 import { showBackup } from '../backup/display.ts';
 import { previewsAfterBackup } from '../backup/previews.ts';
@@ -29,7 +29,8 @@ async function send(
   const copies = survey.summary.likelyCopies.length;
   let skipCopies = options.skipCopies ?? false;
   if (copies > 0 && !skipCopies && canPrompt()) {
-    skipCopies = await confirmOnTerminal(`Leave out the ${counted(copies, 'likely duplicate')}?`);
+    const answer = await askText(`Leave out ${counted(copies, 'likely duplicate')}? [y/N]`, '');
+    skipCopies = /^y(es)?$/i.test(answer.trim());
   }
   const progress = await createProgress();
   const { summary, ...report } = await survey
