@@ -6,11 +6,22 @@ import { build } from './build.mjs';
 import { env, insist, node, runStep } from './steps.mjs';
 import { browserStep, test } from './test.mjs';
 
+/** npm signals the shell that runs this script, and some shells end without passing that on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const timer = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(timer);
+    process.kill(process.pid, 'SIGTERM');
+  }, 250).unref();
+}
+
 const tasks = {
   build,
   test,
 
   async start(args) {
+    stopWithParent();
     await build();
     handOver(node, [join(root, 'bin/keepsake.mjs'), 'serve', ...args], env);
   },
