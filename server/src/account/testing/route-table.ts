@@ -100,6 +100,13 @@ export const ROUTE_TABLE: Row[] = [
   row(api.readFiles, ({ fileId }) => ({ runs: [{ fileId, first: 0, count: 1 }] }), {
     runs: [{ state: 'not_found', length: 0 }],
   }),
+
+  row(api.readDocument, ({ documentId }) => ({ id: documentId, known: 0 }), { document: null }),
+  row(
+    api.putDocument,
+    ({ documentId }) => ({ id: documentId, replaces: 1, revision: 2, record: random() }),
+    'conflict',
+  ),
 ];
 
 /** Addresses outside the API. None knows of accounts. */

@@ -5,7 +5,7 @@ import { Device } from '../../../../testing/rig.ts';
 import type { StandIn } from '../../testing/stand-in.ts';
 import { newId } from '../secrets.ts';
 import { STEP_MS, codeAt } from './authenticator.ts';
-import { Person } from './person.ts';
+import { Person, random } from './person.ts';
 import { SecurityKey } from './security-key.ts';
 
 /** A real device backs a photo up and trashes it. The server must be recording bodies. */
@@ -29,7 +29,10 @@ async function libraryOf(owner: Person) {
   const entry = entries[0] as Extract<api.Entry, { state: 'present' }>;
   const upload = { id: newId(), size: 100, kind: 'content' as const };
   await owner.call(api.sendUploads, { create: [upload], runs: [], complete: [] });
+  const documentId = newId();
+  await owner.call(api.putDocument, { id: documentId, replaces: 0, revision: 1, record: random() });
   return {
+    documentId,
     libraryId: id,
     library: { record, signature },
     itemId: entry.itemId,
