@@ -7,6 +7,7 @@ import {
   registerAccountRoutes,
   signUpMode,
 } from './account/index.ts';
+import { registerDocumentRoutes } from './documents/routes.ts';
 import { createApp } from './http/app.ts';
 import { openApiDocument } from './http/openapi.ts';
 import { Router } from './http/router.ts';
@@ -60,6 +61,7 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
   registerAccountRoutes(router, services);
   registerLibraryRoutes(router, services);
   registerTransferRoutes(router, services);
+  registerDocumentRoutes(router, services);
 
   let document: object | undefined;
   app.get('/api/openapi.json', () => (document ??= openApiDocument(router.routes, API_VERSION)));

@@ -9,11 +9,15 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDatabase,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { sharedCall } from '../shared-call.ts';
 import { syncFolder } from '../sync-folder.ts';
 import type { Database } from './database.ts';
 import type { Tables } from './tables.ts';
+
+const CACHED_SQL_CHARS = 400_000;
 
 /** Takes the write lock first, so that it waits for an admin command instead of failing midway. */
 class ImmediateDriver extends SqliteDriver {
@@ -29,7 +33,24 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function dialectFor(database: Sqlite.Database): Dialect {
+/** Kysely prepares each statement anew, which costs as much as running most of ours. */
+function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: CACHED_SQL_CHARS,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => sqlite.prepare(sql),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
+}
+
+function dialectFor(sqlite: Sqlite.Database): Dialect {
+  const database = withStatementCache(sqlite);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateDriver({ database }),
     createAdapter: () => new AtomicMigrationAdapter(),
@@ -40,6 +61,8 @@ function wrap(sqlite: Sqlite.Database): Omit<Database, 'durable'> {
   sqlite.pragma('foreign_keys = on');
   // Zeroes deleted records and wrapped keys, which would otherwise linger in free pages.
   sqlite.pragma('secure_delete = on');
+  // A statement with many rows otherwise keeps its undo log in a temporary file.
+  sqlite.pragma('temp_store = memory');
   const db = new Kysely<Tables>({ dialect: dialectFor(sqlite) });
   return {
     db,

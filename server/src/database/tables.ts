@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import { accountMigrations, type AccountTables } from '../account/schema.ts';
+import { documentMigrations, type DocumentTables } from '../documents/schema.ts';
 import { jobMigrations, type JobTables } from '../jobs/schema.ts';
 import { libraryMigrations, type LibraryTables } from '../library/schema.ts';
 import { quotaMigrations, type QuotaTables } from '../quota/schema.ts';
@@ -14,7 +15,8 @@ export type Tables = AccountTables &
   LibraryTables &
   StorageTables &
   TransferTables &
-  RecoveryTables;
+  RecoveryTables &
+  DocumentTables;
 
 /**
  * Every query serves SQLite and PostgreSQL alike: flags are 0 or 1, and times are `bigint`
@@ -30,4 +32,5 @@ export const migrations: Migrations[] = [
   storageMigrations,
   transferMigrations,
   recoveryMigrations,
+  documentMigrations,
 ];

@@ -37,7 +37,7 @@ export interface Download<R extends Route> {
 
 export interface RouterOptions {
   authenticate(token: string): Promise<Caller | null>;
-  /** Awaited before every reply, so that none tells of a commit that a power cut could undo. */
+  /** Awaited before a reply, so that none tells of a commit that a power cut could undo. */
   durable(): Promise<void>;
 }
 
@@ -66,6 +66,7 @@ export class Router {
   private readonly app: FastifyInstance;
   private readonly options: RouterOptions;
   private readonly callers = new WeakMap<FastifyRequest, Caller>();
+  private readonly unsynced = new Map<string | undefined, Promise<void>>();
 
   constructor(app: FastifyInstance, options: RouterOptions) {
     this.app = app;
@@ -102,8 +103,7 @@ export class Router {
       try {
         return await handle(this.call(route, request, await readFrameHeader(body)), body);
       } finally {
-        await body.release();
-        request.raw.resume();
+        void body.release().then(() => request.raw.resume());
       }
     });
   }
@@ -155,7 +155,19 @@ export class Router {
         void reply.header('cache-control', 'no-store');
         if (access === 'session') this.callers.set(request, await this.identify(request));
       },
-      handler: (request, reply) => answer(request, reply).finally(this.options.durable),
+      handler: (request, reply) =>
+        answer(request, reply).finally(() => this.settle(route, request)),
+    });
+  }
+
+  /** A call that only reads waits for its own account's commits, and not for everyone's. */
+  private async settle(route: Route, request: FastifyRequest): Promise<void> {
+    const accountId = this.callers.get(request)?.accountId;
+    if (route.method === 'GET' || route.frame === 'reply') return this.unsynced.get(accountId);
+    const synced = this.options.durable();
+    this.unsynced.set(accountId, synced);
+    await synced.finally(() => {
+      if (this.unsynced.get(accountId) === synced) this.unsynced.delete(accountId);
     });
   }
 

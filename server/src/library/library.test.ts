@@ -148,7 +148,7 @@ test('the trash keeps albums and quota; a purge leaves only the tombstone', asyn
   expect(states(await owner.changes(album))).toEqual(['present']);
   expect((await owner.usage()).usedBytes).toBe(1300);
   expect((await purge(1)).conflicts).toEqual([photo.itemId]);
-  for (const _repeat of [1, 2]) expect(await purge(2)).toEqual({ conflicts: [], missing: [] });
+  expect([await purge(2), await purge(2)]).toEqual(Array(2).fill({ conflicts: [], missing: [] }));
 
   expect(states(await owner.changes())).toEqual(['present', 'purged']);
   expect(states(await owner.changes(album))).toEqual(['removed']);

@@ -2,9 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { access, mkdir, open, readdir, rename, rm, statfs, unlink } from 'node:fs/promises';
 import type { FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import pLimit from 'p-limit';
 import { sharedCall } from '../shared-call.ts';
 import { syncFolder } from '../sync-folder.ts';
 import { MARKER_KEY, contentOf, type Content, type Location, type Span } from './location.ts';
+
+/** Each sync occupies one of Node's few threads, and the database's must not queue behind them. */
+const fileSyncs = pLimit(8);
 
 function isMissing(error: unknown): boolean {
   return (error as NodeJS.ErrnoException).code === 'ENOENT';
@@ -17,7 +21,7 @@ async function fill(file: FileHandle, content: Content): Promise<void> {
     // A full disk first shows as a short write. Writing the rest brings out the error.
     await file.writeFile(Buffer.concat(batch).subarray(bytesWritten));
   }
-  await file.datasync();
+  await fileSyncs(() => file.datasync());
 }
 
 export class FolderLocation implements Location {

@@ -57,7 +57,8 @@ describe.each(kinds)('$kind', ({ present, make }) => {
   it('removes a key, also twice', async () => {
     const location = await ready();
     await location.create('a/key', text('x'));
-    for (const _repeat of [1, 2]) await location.remove('a/key');
+    await location.remove('a/key');
+    await location.remove('a/key');
     expect(await location.read('a/key', ALL)).toBeNull();
   });
 

@@ -96,7 +96,7 @@ test('a file is pieced together when every copy has rotted in another place', as
 test('a write that fails midway goes on in the next location', async () => {
   const { server, owner } = await setUpThree();
   vi.spyOn(server.context.locations.all[0]!, 'create').mockImplementation(async (_key, content) => {
-    for await (const _batch of content.batches) throw new Error('the disk broke');
+    for await (const batch of content.batches) throw new Error(`broke at ${batch.length} parts`);
   });
   const file = new RawFile(5 * CHUNK_BYTES);
   expect(await owner.store(file)).toEqual(['stored']);

@@ -3,9 +3,8 @@ import { MINUTE } from '../clock.ts';
 import { SettingError, type Settings } from '../settings.ts';
 import { MARKER_KEY, contentOf, type Content, type Location, type Span } from './location.ts';
 
-const TIMEOUT_MS = MINUTE / 2;
-/** A write lasts as long as the slowest device takes to send its part. */
-const WRITE_TIMEOUT_MS = 30 * MINUTE;
+/** How long the service may keep us waiting. Time spent waiting for a device does not count. */
+const STALL_MS = MINUTE;
 const FORM = 's3://BUCKET/FOLDER?endpoint=https://HOST&region=REGION';
 
 type Credentials = NonNullable<Settings['s3']>;
@@ -17,8 +16,30 @@ interface S3Request {
   content?: Content;
 }
 
-async function* flatten({ batches }: Content): AsyncGenerator<Uint8Array> {
-  for await (const batch of batches) yield* batch;
+class Stall {
+  private readonly controller = new AbortController();
+  readonly signal = this.controller.signal;
+  private timer: NodeJS.Timeout | undefined;
+
+  watch(): void {
+    this.rest();
+    const stalled = (): void => this.controller.abort(new Error('S3 does not answer'));
+    this.timer = setTimeout(stalled, STALL_MS).unref();
+  }
+
+  rest(): void {
+    clearTimeout(this.timer);
+  }
+}
+
+async function* flatten({ batches }: Content, stall: Stall): AsyncGenerator<Uint8Array> {
+  stall.rest();
+  for await (const batch of batches) {
+    stall.watch();
+    yield* batch;
+    stall.rest();
+  }
+  stall.watch();
 }
 
 function credentialsOf(url: URL, shared: Settings['s3']): Credentials {
@@ -111,14 +132,16 @@ export class S3Location implements Location {
       headers,
     });
     const signed = await signer.sign();
+    const stall = new Stall();
+    stall.watch();
     return fetch(signed.url, {
       method,
       headers: signed.headers,
       // Following a redirect would send our signature elsewhere, and keep a copy of the body.
       redirect: 'error',
-      signal: AbortSignal.timeout(content ? WRITE_TIMEOUT_MS : TIMEOUT_MS),
-      ...(content && { body: flatten(content), duplex: 'half' }),
-    } as RequestInit);
+      signal: content ? stall.signal : AbortSignal.timeout(STALL_MS),
+      ...(content && { body: flatten(content, stall), duplex: 'half' }),
+    } as RequestInit).finally(() => stall.rest());
   }
 
   private async textOf(reply: Response): Promise<string> {

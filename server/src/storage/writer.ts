@@ -28,10 +28,21 @@ class Replay {
     return this.kept !== null || !this.started;
   }
 
+  /** A location may answer as soon as it has every byte, before the source has checked its end. */
+  async finish(): Promise<void> {
+    await this.source.next();
+    if (this.failure) throw this.failure;
+  }
+
+  /** Not awaited, since the source may be waiting for a device that has gone silent. */
+  close(): void {
+    this.source.return?.().catch(() => undefined);
+  }
+
   async *batches(): AsyncGenerator<Uint8Array[]> {
     this.started = true;
     for (let index = 0; ; index++) {
-      const next = this.kept ? (this.kept[index] ??= this.source.next()) : this.source.next();
+      const next = this.kept ? (this.kept[index] ??= this.nextCopy()) : this.source.next();
       const { done, value } = await next.catch((error) => {
         this.failure = error;
         throw error;
@@ -39,6 +50,12 @@ class Replay {
       if (done) return;
       yield value;
     }
+  }
+
+  /** The source may empty a batch once it is asked for the next. */
+  private async nextCopy(): Promise<IteratorResult<Uint8Array[]>> {
+    const next = await this.source.next();
+    return next.done ? next : { value: [...next.value] };
   }
 }
 
@@ -56,14 +73,17 @@ export class ObjectWriter {
     const id = await beginObject(this.context, { ownerId, size });
     // Without room to keep the content, a failure midway costs a retry, which goes elsewhere.
     const release = candidates.length > 1 ? this.replays.take(size) : null;
+    const replay = new Replay(source, release !== null);
     try {
-      const replay = new Replay(source, release !== null);
-      return { id, size, holders: [await this.writeToOne(candidates, id, size, replay)] };
+      const holder = await this.writeToOne(candidates, id, size, replay);
+      await replay.finish();
+      return { id, size, holders: [holder] };
     } catch (error) {
       await abandonObject(this.context.db, id);
       throw error;
     } finally {
       release?.();
+      replay.close();
     }
   }
 

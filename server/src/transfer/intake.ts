@@ -7,17 +7,15 @@ import {
   chunkCount,
   type UploadRun,
 } from '@keepsake/protocol';
+import pLimit from 'p-limit';
 import type { BodyReader } from '../http/body-reader.ts';
 import type { Draft } from '../storage/objects.ts';
 import { SEALED_CHUNK_BYTES, encodeChecksums } from '../storage/pieces.ts';
 import type { PieceRow } from '../storage/schema.ts';
 import type { ObjectWriter } from '../storage/writer.ts';
 
-const KIB = 1024;
-/** Shared out among the requests under way: a few get large writes, and a crowd stays small. */
-const BUFFER_BYTES = 16 * 1024 * KIB;
-const MIN_BATCH_BYTES = 64 * KIB;
-const MAX_BATCH_BYTES = 1024 * KIB;
+const BATCH_BYTES = 1024 * 1024;
+const BATCHES_AT_ONCE = 4;
 
 export interface Received {
   draft: Draft;
@@ -33,10 +31,39 @@ function chunkLengths({ first, count, length }: UploadRun): number[] {
   return [...Array<number>(count - 1).fill(SEALED_CHUNK_BYTES), last];
 }
 
-/** Streams a request's content into one object, and notes each chunk's checksum on the way. */
+/** The CRC-32 of each chunk in a stream of them. */
+class Checksums {
+  readonly sums: number[] = [];
+  private readonly lengths: number[];
+  private sum = 0;
+  private taken = 0;
+
+  constructor(lengths: number[]) {
+    this.lengths = lengths;
+  }
+
+  add(bytes: Buffer): void {
+    for (let at = 0; at < bytes.length;) {
+      const length = this.lengths[this.sums.length]!;
+      const part = bytes.subarray(at, at + length - this.taken);
+      this.sum = crc32(part, this.sum);
+      this.taken += part.length;
+      at += part.length;
+      if (this.taken < length) return;
+      this.sums.push(this.sum);
+      this.sum = this.taken = 0;
+    }
+  }
+}
+
+/**
+ * Streams each request's content into one object. Requests take turns to move a batch, and the rest
+ * of their bytes wait in the system's socket buffers. So a crowd costs little memory and leaves the
+ * thread free for other calls, and a slow device holds no turn while its bytes are on their way.
+ */
 export class Intake {
   private readonly writer: ObjectWriter;
-  private active = 0;
+  private readonly turns = pLimit(BATCHES_AT_ONCE);
 
   constructor(writer: ObjectWriter) {
     this.writer = writer;
@@ -52,15 +79,12 @@ export class Intake {
       return null;
     }
 
-    const checksums: number[] = [];
-    this.active++;
-    const draft = await this.writer
-      .write(accountId, size, this.batches(body, lengths, checksums))
-      .finally(() => this.active--);
+    const checksums = new Checksums(lengths);
+    const draft = await this.writer.write(accountId, size, this.batches(body, size, checksums));
 
     let offset = 0;
     const pieces = runs.map(({ id, first, count, length }): PieceRow => {
-      const sums = encodeChecksums(checksums.splice(0, count));
+      const sums = encodeChecksums(checksums.sums.splice(0, count));
       const piece = { file_id: id, first, count, object_id: draft.id, offset, length };
       offset += length;
       return { ...piece, checksums: sums };
@@ -70,35 +94,29 @@ export class Intake {
 
   private async *batches(
     body: BodyReader,
-    lengths: number[],
-    checksums: number[],
+    size: number,
+    checksums: Checksums,
   ): AsyncGenerator<Buffer[]> {
-    let batch: Buffer[] = [];
-    let room = this.batchBytes();
-    for (const length of lengths) {
-      let checksum = 0;
-      for (let left = length; left > 0;) {
-        if (room === 0) {
-          yield batch;
-          batch = [];
-          room = this.batchBytes();
+    for (let left = size; left > 0;) {
+      await body.arrival();
+      const endTurn = await this.takeTurn();
+      try {
+        const batch = await body.takeReady(Math.min(left, BATCH_BYTES));
+        for (const part of batch) {
+          checksums.add(part);
+          left -= part.length;
         }
-        const wanted = Math.min(left, room);
-        for (const part of await body.take(wanted)) {
-          checksum = crc32(part, checksum);
-          batch.push(part);
-        }
-        left -= wanted;
-        room -= wanted;
+        yield batch;
+        // Each suspended generator on the way still points at it, while we wait for the next turn.
+        batch.length = 0;
+      } finally {
+        endTurn();
       }
-      checksums.push(checksum);
     }
     await body.expectEnd();
-    yield batch;
   }
 
-  private batchBytes(): number {
-    const share = Math.floor(BUFFER_BYTES / this.active);
-    return Math.max(MIN_BATCH_BYTES, Math.min(MAX_BATCH_BYTES, share));
+  private takeTurn(): Promise<() => void> {
+    return new Promise((grant) => void this.turns(() => new Promise<void>((end) => grant(end))));
   }
 }
