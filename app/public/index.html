@@ -16,6 +16,7 @@
       body {
         margin: 0;
         overflow: hidden;
+        scrollbar-color: #8a867f transparent;
         background: #faf8f5;
       }
       #root {
