@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { exported } from '@keepsake/core/export/testing/exported';
-import { sidecar, under, zipOf } from '@keepsake/desktop/import/testing/archives';
+import { sidecar, under, zipOf, type Files } from '@keepsake/desktop/import/testing/archives';
 import { writeFile } from '../testing/files.ts';
 import { sha256 } from '../testing/media.ts';
 import { EMAIL, PASSWORD, field, logIn, press } from './support/account.ts';
@@ -14,7 +14,7 @@ test('the desktop window imports a two-part Takeout, and keeps an export up to d
 }) => {
   const { root, keepsake } = computer;
   const [beach, later] = [await photo('beach.jpg'), await photo('IMG-20240203-WA1.jpg')];
-  const parts = [
+  const parts: Files[] = [
     { 'Trip/beach.jpg': beach.buffer, 'Trip/metadata.json': '{"title":"Trip"}' },
     {
       'Trip/beach.jpg.json': sidecar('beach.jpg', 1562241600),

@@ -1,8 +1,8 @@
-import { execFile } from 'node:child_process';
 import fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { FolderEntry } from '@keepsake/core/export/port';
+import { release } from '../buffers.ts';
 import { errnoOf } from '../errno.ts';
 
 // This runs on a thread of its own, where blocking calls cost a fraction of the asynchronous ones.
@@ -25,12 +25,6 @@ export type Placed = { stamp: string } | { errno: string };
 /** Programs can put a file's modification time back, but not its change time. */
 function stampOf(stats: fs.Stats): string {
   return `${stats.size}:${Math.round(stats.mtimeMs)}:${stats.ctimeMs}`;
-}
-
-/** False where it cannot be done or reports a fault, which a sync of each file then pins down. */
-function syncFileSystem(path: string): Promise<boolean> {
-  if (process.platform !== 'linux') return Promise.resolve(false);
-  return new Promise((resolve) => execFile('sync', ['-f', path], (error) => resolve(!error)));
 }
 
 async function syncFile(path: string): Promise<void> {
@@ -65,7 +59,11 @@ function discard(partial: string): void {
 }
 
 /** Writes a batch of files, waits until all are on disk, and only then names them. */
-export async function place(placements: Placement[], content: Uint8Array): Promise<Placed[]> {
+export async function place(
+  placements: Placement[],
+  content: Uint8Array,
+  syncFileSystem: () => Promise<boolean>,
+): Promise<Placed[]> {
   const errnos = new Map<Placement, string>();
   const unsynced = placements.filter(({ length }) => length !== null);
   let offset = 0;
@@ -80,9 +78,10 @@ export async function place(placements: Placement[], content: Uint8Array): Promi
       if (syscall !== 'utime') errnos.set(file, errnoOf(error));
     }
   }
+  release(content);
 
   const shared = unsynced.length >= SHARED_SYNC_FILES;
-  if (!shared || !(await syncFileSystem(dirname(unsynced[0]!.partial)))) {
+  if (!shared || !(await syncFileSystem())) {
     const queue = unsynced.filter((file) => !errnos.has(file));
     const syncQueued = async (): Promise<void> => {
       for (let file; (file = queue.pop());) {

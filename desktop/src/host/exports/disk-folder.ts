@@ -8,6 +8,7 @@ import {
   type OpenFile,
   type OutgoingFile,
 } from '@keepsake/core/export/port';
+import { release } from '../buffers.ts';
 import { onDisk, unlessMissing, whenFree } from './disk-errors.ts';
 import { DiskThread } from './disk-thread.ts';
 import { makePartialDirectory, syncDirectory, writeDurably } from './partial-files.ts';
@@ -15,11 +16,19 @@ import { makePartialDirectory, syncDirectory, writeDurably } from './partial-fil
 /** Up to this size a file is gathered in memory, and shares its write and its sync with others. */
 const SMALL_FILE_BYTES = 512 * 1024;
 
+/** Frees each piece once it is written. */
+async function* releasing(content: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+  for await (const piece of content) {
+    yield piece;
+    release(piece);
+  }
+}
+
 class DiskFolder implements ExportFolder {
-  readonly filesAtOnce = 3000;
+  readonly filesAtOnce = 2000;
   private readonly root: string;
   private readonly partials: string;
-  private readonly thread = new DiskThread();
+  private readonly thread: DiskThread;
   private readonly made = new Map<string, Promise<unknown>>();
   private readonly unsynced = new Set<string>();
   private count = 0;
@@ -27,6 +36,7 @@ class DiskFolder implements ExportFolder {
   constructor(root: string, partials: string) {
     this.root = root;
     this.partials = partials;
+    this.thread = new DiskThread(partials);
   }
 
   async list(directory: string): Promise<FolderEntry[]> {
@@ -57,7 +67,7 @@ class DiskFolder implements ExportFolder {
   create(path: string, { size, modifiedAt, content }: OutgoingFile): Promise<string> {
     return this.viaPartial(path, async (partial, target) => {
       const pieces = size <= SMALL_FILE_BYTES ? await Array.fromAsync(content) : null;
-      if (!pieces) await writeDurably(partial, content, modifiedAt);
+      if (!pieces) await writeDurably(partial, releasing(content), modifiedAt);
       await this.makeDirectory(dirname(target));
       return this.thread.place({ partial, target, modifiedAt, pieces });
     });

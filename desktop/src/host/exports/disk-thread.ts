@@ -1,6 +1,7 @@
 import { Worker } from 'node:worker_threads';
 import type { FolderEntry } from '@keepsake/core/export/port';
 import { Batcher } from '@keepsake/core/transfer/batcher';
+import { allocate, release } from '../buffers.ts';
 import type { Placed, Placement } from './disk-batches.ts';
 import { diskError } from './disk-errors.ts';
 import type { DiskRequest } from './disk.worker.ts';
@@ -19,7 +20,7 @@ function lengthOf(pieces: Uint8Array[] | null): number {
 
 /** Does the many small calls of an export in batches, away from the thread that decrypts. */
 export class DiskThread {
-  private readonly worker = new Worker(new URL('./disk.worker.ts', import.meta.url));
+  private readonly worker: Worker;
   private readonly calls = new Map<number, PromiseWithResolvers<unknown>>();
   private readonly batches = new Batcher<NewFile, Placed>({
     run: (files) => this.placeBatch(files),
@@ -30,7 +31,11 @@ export class DiskThread {
   private lastId = 0;
   private crash: unknown = null;
 
-  constructor() {
+  /** `partials` is the directory for unfinished files. */
+  constructor(partials: string) {
+    this.worker = new Worker(new URL('./disk.worker.ts', import.meta.url), {
+      workerData: partials,
+    });
     this.worker.on('message', ({ id, result }: { id: number; result: unknown }) => {
       this.calls.get(id)?.resolve(result);
       this.calls.delete(id);
@@ -42,7 +47,8 @@ export class DiskThread {
   }
 
   async list(directory: string): Promise<FolderEntry[]> {
-    const entries = (await this.call({ directory })) as FolderEntry[] | { errno: string };
+    const entries = (await this.call({ kind: 'list', directory })) as
+      FolderEntry[] | { errno: string };
     if ('errno' in entries) throw diskError(entries.errno);
     return entries;
   }
@@ -55,12 +61,13 @@ export class DiskThread {
   }
 
   async close(): Promise<void> {
+    await this.call({ kind: 'close' }).catch(() => undefined);
     await this.worker.terminate();
   }
 
   private placeBatch(files: NewFile[]): Promise<Placed[]> {
     const pieces = files.flatMap((file) => file.pieces ?? []);
-    const content = new Uint8Array(lengthOf(pieces));
+    const content = allocate(lengthOf(pieces));
     let offset = 0;
     for (const piece of pieces) {
       content.set(piece, offset);
@@ -70,7 +77,10 @@ export class DiskThread {
       ...file,
       length: pieces && lengthOf(pieces),
     }));
-    return this.call({ placements, content }, [content.buffer]) as Promise<Placed[]>;
+    pieces.forEach(release);
+    return this.call({ kind: 'place', placements, content }, [
+      content.buffer as ArrayBuffer,
+    ]) as Promise<Placed[]>;
   }
 
   private call(request: DiskRequest, transfer: ArrayBuffer[] = []): Promise<unknown> {

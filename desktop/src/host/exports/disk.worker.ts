@@ -1,12 +1,25 @@
-import { parentPort } from 'node:worker_threads';
+import { parentPort, workerData } from 'node:worker_threads';
 import { list, place, type Placement } from './disk-batches.ts';
+import { FileSystemSync } from './file-system-sync.ts';
 
-export type DiskRequest = { directory: string } | { placements: Placement[]; content: Uint8Array };
+export type DiskRequest =
+  | { kind: 'list'; directory: string }
+  | { kind: 'place'; placements: Placement[]; content: Uint8Array }
+  | { kind: 'close' };
+
+const sync = new FileSystemSync(workerData as string);
+
+function answer(request: DiskRequest): unknown {
+  switch (request.kind) {
+    case 'list':
+      return list(request.directory);
+    case 'place':
+      return place(request.placements, request.content, () => sync.run());
+    case 'close':
+      return sync.close();
+  }
+}
 
 parentPort?.on('message', async ({ id, request }: { id: number; request: DiskRequest }) => {
-  const result =
-    'directory' in request
-      ? list(request.directory)
-      : await place(request.placements, request.content);
-  parentPort?.postMessage({ id, result });
+  parentPort?.postMessage({ id, result: await answer(request) });
 });
