@@ -1,4 +1,5 @@
 import { KeepsakeError, codeOf } from '@keepsake/core';
+import { importWords } from '@keepsake/core/desktop-import';
 import { words } from '@keepsake/core/locales/words';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -7,6 +8,7 @@ import backup from './locales/en/backup.json';
 import common from './locales/en/common.json';
 import exporting from './locales/en/export.json';
 import gallery from './locales/en/gallery.json';
+import importing from './locales/en/import.json';
 import phone from './locales/en/phone.json';
 import settings from './locales/en/settings.json';
 import viewer from './locales/en/viewer.json';
@@ -19,6 +21,8 @@ const en = {
   common,
   export: exporting,
   gallery,
+  import: importing,
+  importProblems: importWords,
   phone,
   settings,
   viewer,
