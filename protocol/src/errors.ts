@@ -43,6 +43,7 @@ export type DeviceErrorCode =
   | 'disk_full'
   | 'no_access'
   | 'name_taken'
+  | 'download_blocked'
   | 'too_large_for_drive'
   | 'invalid_name'
   | 'unsupported'
