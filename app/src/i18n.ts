@@ -4,12 +4,16 @@ import { words } from '@keepsake/core/locales/words';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './locales/en/account.json';
+import albums from './locales/en/albums.json';
 import backup from './locales/en/backup.json';
 import common from './locales/en/common.json';
 import exporting from './locales/en/export.json';
 import gallery from './locales/en/gallery.json';
 import importing from './locales/en/import.json';
+import lock from './locales/en/lock.json';
+import memories from './locales/en/memories.json';
 import phone from './locales/en/phone.json';
+import plans from './locales/en/plans.json';
 import settings from './locales/en/settings.json';
 import viewer from './locales/en/viewer.json';
 import web from './locales/en/web.json';
@@ -24,6 +28,10 @@ const en = {
   import: importing,
   importProblems: importWords,
   phone,
+  albums,
+  lock,
+  memories,
+  plans,
   settings,
   viewer,
   web,

@@ -4,6 +4,9 @@ import type { BackupApi } from './backup/api.ts';
 import type { ClientEvent } from './events.ts';
 import type { ExportApi } from './export/api.ts';
 import type { LibraryApi } from './library/api.ts';
+import type { LockApi } from './lock/api.ts';
+import type { MemoriesApi } from './memories/api.ts';
+import type { BillingService, FamilyApi } from './plans/api.ts';
 import type { MediaApi } from './previews/api.ts';
 import type { VerifyApi } from './verify/api.ts';
 
@@ -15,6 +18,10 @@ export interface SignedInClient {
   media: MediaApi;
   exports: ExportApi;
   verify: VerifyApi;
+  lock: LockApi;
+  memories: MemoriesApi;
+  billing: BillingService;
+  family: FamilyApi;
 }
 
 /**

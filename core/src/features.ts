@@ -8,6 +8,11 @@ import { openExports } from './export/index.ts';
 import { libraryClient } from './library/client.ts';
 import { handleItemActions } from './library/item-actions.ts';
 import { Library } from './library/library.ts';
+import { Lock } from './lock/lock.ts';
+import { guardVault } from './lock/vault-guard.ts';
+import { memoriesClient } from './memories/index.ts';
+import { familyClient } from './plans/family.ts';
+import { localBilling } from './plans/local-billing.ts';
 import { openPreviews } from './previews/index.ts';
 import type { AccountScope } from './scope.ts';
 import { FileReader } from './transfer/file-reader.ts';
@@ -16,6 +21,7 @@ import { verifyClient } from './verify/index.ts';
 
 export interface Features {
   client: SignedInClient;
+  lock: Lock;
   close(): Promise<void>;
 }
 
@@ -33,22 +39,34 @@ export async function openFeatures(
   const backupParts = { scope, library, uploader, automatic };
   const backup = await Backup.open(backupParts);
   const previews = await openPreviews({ ...backupParts, reader, backup });
+  const lock = await Lock.open({ scope, automatic, conceal: previews.conceal });
   const exports = await openExports({ scope, library, reader, automatic });
   const { start, ...backupApi } = backupClient(backupParts, backup);
   await actions.start();
   if (automatic) await start();
 
   return {
-    client: {
+    lock,
+    client: guardVault(lock, scope.db, {
       library: libraryClient(scope, library, actions),
       albums: albumsClient(scope, library, actions),
       backup: backupApi,
       media: previews.api,
       exports: exports.api,
       verify: verifyClient({ scope, library, reader, backup }),
-    },
+      lock: lock.api,
+      memories: memoriesClient(scope),
+      billing: localBilling(scope, library),
+      family: familyClient(scope, library),
+    }),
     async close() {
-      await Promise.all([actions.flush(), backup.whenIdle(), previews.close(), exports.close()]);
+      await Promise.all([
+        actions.flush(),
+        backup.whenIdle(),
+        previews.close(),
+        exports.close(),
+        lock.close(),
+      ]);
       await library.close();
     },
   };

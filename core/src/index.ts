@@ -10,3 +10,6 @@ export type * from './export/api.ts';
 export type * from './library/api.ts';
 export type * from './previews/api.ts';
 export type * from './verify/api.ts';
+export type * from './plans/api.ts';
+export type * from './memories/api.ts';
+export type * from './lock/api.ts';

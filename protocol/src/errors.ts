@@ -1,4 +1,8 @@
 import { accountErrors, type AccountDeviceErrorCode } from './account/errors.ts';
+import { linkErrors, type LinkDeviceErrorCode } from './links/errors.ts';
+import type { LockErrorCode } from './lock-errors.ts';
+import { planErrors } from './plans/errors.ts';
+import { sharingErrors, type SharingDeviceErrorCode } from './sharing/errors.ts';
 
 /** Each refusal that a server can give, with its HTTP status. */
 export const serverErrors = {
@@ -18,6 +22,9 @@ export const serverErrors = {
   internal: 500,
   storage_unavailable: 503,
   ...accountErrors,
+  ...planErrors,
+  ...linkErrors,
+  ...sharingErrors,
 } as const;
 
 export type ServerErrorCode = keyof typeof serverErrors;
@@ -55,6 +62,9 @@ export type DeviceErrorCode =
   | 'source_incomplete'
   | 'pick_again'
   | 'needs_location_access'
+  | SharingDeviceErrorCode
+  | LockErrorCode
+  | LinkDeviceErrorCode
   | AccountDeviceErrorCode;
 
 export type ErrorCode = ServerErrorCode | DeviceErrorCode;

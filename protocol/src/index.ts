@@ -13,3 +13,6 @@ export * from './route.ts';
 export * from './sync.ts';
 export * from './transfer.ts';
 export * from './web-policy.ts';
+export * from './links/index.ts';
+export * from './plans/index.ts';
+export * from './sharing/index.ts';

@@ -17,6 +17,8 @@ import { Scheduler } from './jobs/scheduler.ts';
 import { registerLibraryRoutes } from './library/routes.ts';
 import { addHealth } from './monitoring/health.ts';
 import { storageWarnings } from './monitoring/status.ts';
+import { canPurchase } from './plans/catalogue.ts';
+import { registerPlanRoutes } from './plans/routes.ts';
 import { openServices, type Overrides, type Services } from './services.ts';
 import { SettingError, parseSettings, type Settings, type SettingsInput } from './settings.ts';
 import { abandonAllDrafts } from './storage/objects.ts';
@@ -56,12 +58,13 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
     apiVersion: API_VERSION,
     signUp: await signUpMode(services),
     supportEmail: services.settings.supportEmail,
-    canPurchase: services.settings.publicUrl === null,
+    canPurchase: canPurchase(services.settings),
   }));
   registerAccountRoutes(router, services);
   registerLibraryRoutes(router, services);
   registerTransferRoutes(router, services);
   registerDocumentRoutes(router, services);
+  registerPlanRoutes(router, services);
 
   let document: object | undefined;
   app.get('/api/openapi.json', () => (document ??= openApiDocument(router.routes, API_VERSION)));

@@ -1,9 +1,13 @@
 import { hostArea } from '../platform/host-area';
 import { accountArea } from '../screens/account/routes';
+import { albumsArea } from '../screens/albums/routes';
 import { backupArea } from '../screens/backup/routes';
 import { exportArea } from '../screens/export/routes';
 import { galleryArea } from '../screens/gallery/routes';
+import { lockArea } from '../screens/lock/routes';
+import { plansArea } from '../screens/plans/routes';
 import { settingsArea } from '../screens/settings/routes';
+import { trashArea } from '../screens/trash/routes';
 import { viewerArea } from '../screens/viewer/routes';
 import type { Area } from './types';
 
@@ -12,8 +16,12 @@ export const areas: Area[] = [
   accountArea,
   exportArea,
   galleryArea,
+  albumsArea,
+  trashArea,
   viewerArea,
   backupArea,
   settingsArea,
+  lockArea,
+  plansArea,
   hostArea,
 ];

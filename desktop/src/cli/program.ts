@@ -18,6 +18,7 @@ const MODULES: [names: string[], load: Loader][] = [
   [['export'], () => import('../commands/export/index.ts')],
   [['verify'], () => import('../commands/verify.ts')],
   [['previews'], () => import('../commands/previews.ts')],
+  [['plan', 'family', 'support', 'delete-account'], () => import('../commands/plans/index.ts')],
   [['desktop'], () => import('../commands/desktop.ts')],
   [['serve'], () => import('../commands/serve.ts')],
   [['admin'], () => import('../commands/admin.ts')],

@@ -1,10 +1,13 @@
 import type { Kysely } from 'kysely';
 import { accountMigrations, type AccountTables } from '../account/schema.ts';
 import { documentMigrations, type DocumentTables } from '../documents/schema.ts';
+import { familyMigrations, type FamilyTables } from '../family/schema.ts';
 import { jobMigrations, type JobTables } from '../jobs/schema.ts';
 import { libraryMigrations, type LibraryTables } from '../library/schema.ts';
+import { linkMigrations, type LinkTables } from '../links/schema.ts';
 import { quotaMigrations, type QuotaTables } from '../quota/schema.ts';
 import { recoveryMigrations, type RecoveryTables } from '../recovery/schema.ts';
+import { sharingMigrations, type SharingTables } from '../sharing/schema.ts';
 import { storageMigrations, type StorageTables } from '../storage/schema.ts';
 import { transferMigrations, type TransferTables } from '../transfer/schema.ts';
 import type { Migrations } from './migrate.ts';
@@ -15,6 +18,9 @@ export type Tables = AccountTables &
   LibraryTables &
   StorageTables &
   TransferTables &
+  SharingTables &
+  LinkTables &
+  FamilyTables &
   RecoveryTables &
   DocumentTables;
 
@@ -33,4 +39,7 @@ export const migrations: Migrations[] = [
   transferMigrations,
   recoveryMigrations,
   documentMigrations,
+  sharingMigrations,
+  linkMigrations,
+  familyMigrations,
 ];

@@ -1,6 +1,7 @@
 import { accountJobs } from '../account/index.ts';
 import { DAY, HOUR, MINUTE } from '../clock.ts';
 import { purgeOldTrash } from '../library/purge.ts';
+import { planJobs } from '../plans/grant.ts';
 import { syncErasures } from '../recovery/erase.ts';
 import { snapshotIfDue } from '../recovery/snapshots.ts';
 import { isCleanUpSuspended } from '../recovery/state.ts';
@@ -35,6 +36,7 @@ export function cleanUpJobs(services: Services): Job[] {
 export function allJobs(services: Services): Job[] {
   return [
     ...accountJobs(services),
+    ...planJobs(services),
     { name: 'erasures', everyMs: HOUR, run: () => syncErasures(services) },
     ...cleanUpJobs(services),
     { name: 'snapshot', everyMs: 10 * MINUTE, run: (signal) => snapshotIfDue(services, signal) },
