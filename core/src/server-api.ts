@@ -13,6 +13,7 @@ import type { HttpReply, HttpRequest, Transport } from './ports/transport.ts';
 export interface Connection {
   transport: Transport;
   serverUrl: string;
+  /** A session's token, or a collect link's pass. */
   token?(): string | null;
   /** The server no longer accepts this token. */
   onUnauthorized?(token: string): void;
@@ -51,6 +52,10 @@ export class ServerApi {
     this.connection = connection;
   }
 
+  get serverUrl(): string {
+    return this.connection.serverUrl;
+  }
+
   async call<R extends Route>(
     route: R,
     input: InputOf<R>,
@@ -82,8 +87,8 @@ export class ServerApi {
 
   private async exchange(route: Route, input: unknown, options: CallOptions): Promise<Uint8Array> {
     const request = this.encode(route, input, options);
-    const token = route.access === 'session' ? this.connection.token?.() : undefined;
-    if (route.access === 'session' && !token) throw new KeepsakeError('unauthorized');
+    const token = route.access === 'public' ? undefined : this.connection.token?.();
+    if (route.access !== 'public' && !token) throw new KeepsakeError('unauthorized');
     if (token) request.headers.authorization = `Bearer ${token}`;
     if (request.signal?.aborted) throw new KeepsakeError('cancelled');
 

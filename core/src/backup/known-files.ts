@@ -40,8 +40,12 @@ export class KnownFiles {
     return (await this.db.all<{ item_id: string }>(sql, [token]))[0]?.item_id ?? null;
   }
 
-  /** The lone still or video that is this file's other half. One in the trash would take it along. */
-  async otherHalf(media: NamedMedia): Promise<StoredItem | null> {
+  /**
+   * The lone still or video that is this file's other half. One in the trash would take it along.
+   * Both must come through the same link or through none: names and times can be guessed, so a guest
+   * could otherwise draw the owner's photo into the link's album.
+   */
+  async otherHalf(media: NamedMedia, linkId?: string): Promise<StoredItem | null> {
     const rows = await this.db.all<{ id: string }>(
       `SELECT id FROM items WHERE (live_id = ? OR stem = ?) AND type = ? AND +owned = 1 AND +place != 'trash'
         AND id NOT IN (SELECT id FROM lost_items)`,
@@ -53,6 +57,11 @@ export class KnownFiles {
     );
     if (rows.length === 0) return null;
     const items = await this.store.items(rows.map(({ id }) => id));
-    return items.find((item) => isLivePair(media, partsOf(item.files)!.main.record)) ?? null;
+    return (
+      items.find(
+        (item) =>
+          item.record.linkId === linkId && isLivePair(media, partsOf(item.files)!.main.record),
+      ) ?? null
+    );
   }
 }

@@ -1,132 +1,18 @@
-import {
-  CHUNK_BYTES,
-  KeepsakeError,
-  MAX_BATCH,
-  chunkCount,
-  plainLength,
-  readFiles,
-  splitRun,
-  type Run,
-} from '@keepsake/protocol';
-import { ContentHasher } from '../crypto/content-hash.ts';
-import type { RunResult } from '../crypto/port.ts';
+import { readFiles } from '@keepsake/protocol';
 import type { Library } from '../library/library.ts';
 import type { StoredFile } from '../library/stored-item.ts';
-import type { ByteSource } from '../ports/source.ts';
 import type { AccountScope } from '../scope.ts';
-import { Batcher } from './batcher.ts';
+import { SealedReader } from './sealed-reader.ts';
 
-/** Wraps each fetch of a stream, for a caller that wants to retry it. */
-export type Attempt = <T>(fetch: () => Promise<T>) => Promise<T>;
+export type { Attempt } from './sealed-reader.ts';
 
-type RunRequest = Run & { fileId: string };
-
-/**
- * Downloads and decrypts stored files. Runs asked for together share requests. Whatever fails to
- * authenticate throws `damaged`, and is noted so that a device which has the file can repair it.
- */
-export class FileReader {
-  private readonly scope: Pick<AccountScope, 'host' | 'api'>;
-  private readonly library: Library;
-  private readonly requests: Batcher<RunRequest, Uint8Array | KeepsakeError>;
-
+/** Reads the library's files. A damaged one is noted, so that a device which has it can repair it. */
+export class FileReader extends SealedReader<StoredFile> {
   constructor(scope: Pick<AccountScope, 'host' | 'api'>, library: Library) {
-    this.scope = scope;
-    this.library = library;
-    const { requestsAtOnce, runChunks } = scope.host.capacity;
-    this.requests = new Batcher({
-      run: (runs) => this.fetch(runs),
-      batchesAtOnce: requestsAtOnce,
-      maxJobs: MAX_BATCH,
-      maxWeight: () => runChunks * CHUNK_BYTES,
-    });
-  }
-
-  /** The bytes of a run exactly as the server holds them. */
-  async sealedRun(file: StoredFile, run: Run): Promise<Uint8Array> {
-    const weight = plainLength(file.record.size, run);
-    const reply = await this.requests.add({ fileId: file.id, ...run }, weight);
-    if (!(reply instanceof KeepsakeError)) return reply;
-    if (reply.code === 'damaged') await this.library.items.markDamaged(file, true);
-    throw reply;
-  }
-
-  /** Decrypts sealed bytes from `sealedRun` or a cache. It may take `bytes` from the caller. */
-  async openRun(file: StoredFile, run: Run, bytes: Uint8Array): Promise<RunResult> {
-    const key = this.library.collections.fileKey(file);
-    const job = { ...run, fileId: file.id, fileSize: file.record.size, key, bytes };
-    return (await this.scope.host.crypto.openRun(job)) ?? this.damaged(file);
-  }
-
-  /**
-   * The whole file in order, with `ahead` runs fetched in advance. The last piece comes only after
-   * the content hash has matched, so a consumer that reaches the end has the exact file.
-   */
-  async *stream(
-    file: StoredFile,
-    ahead = 3,
-    attempt: Attempt = (fetch) => fetch(),
-  ): AsyncGenerator<Uint8Array> {
-    const { crypto, capacity } = this.scope.host;
-    const hasher = new ContentHasher(crypto, file.record.size);
-    const runs = splitRun({ first: 0, count: chunkCount(file.record.size) }, capacity.runChunks);
-    const started: Promise<RunResult>[] = [];
-    let next = 0;
-    for (const run of runs) {
-      while (next < runs.length && started.length <= ahead) {
-        const coming = runs[next++]!;
-        const result = attempt(() => this.plainRun(file, coming));
-        // It is awaited in its turn, unless the consumer stops first.
-        result.catch(() => undefined);
-        started.push(result);
-      }
-      const { bytes, digests } = await started.shift()!;
-      hasher.add(run.first, digests);
-      const isLast = run === runs.at(-1);
-      if (isLast && (await hasher.finish()) !== file.record.contentHash) await this.damaged(file);
-      yield bytes;
-    }
-  }
-
-  /** Random access that fetches only the chunks it needs. Each chunk is authenticated. */
-  source(file: StoredFile): ByteSource {
-    const { runChunks } = this.scope.host.capacity;
-    return {
-      size: file.record.size,
-      read: async (offset, length) => {
-        if (offset + length > file.record.size) throw new RangeError('Read past the end');
-        const first = Math.floor(offset / CHUNK_BYTES);
-        const runs = splitRun({ first, count: chunkCount(offset + length) - first }, runChunks);
-        const out = new Uint8Array(length);
-        await Promise.all(
-          runs.map(async (run) => {
-            const { bytes } = await this.plainRun(file, run);
-            const start = run.first * CHUNK_BYTES - offset;
-            out.set(bytes.subarray(Math.max(0, -start), length - start), Math.max(0, start));
-          }),
-        );
-        return out;
-      },
-    };
-  }
-
-  private async plainRun(file: StoredFile, run: Run): Promise<RunResult> {
-    return this.openRun(file, run, await this.sealedRun(file, run));
-  }
-
-  private async damaged(file: StoredFile): Promise<never> {
-    await this.library.items.markDamaged(file, true);
-    throw new KeepsakeError('damaged');
-  }
-
-  private async fetch(runs: RunRequest[]): Promise<(Uint8Array | KeepsakeError)[]> {
-    const { header, content } = await this.scope.api.download(readFiles, { runs });
-    if (header.runs.length !== runs.length) throw new KeepsakeError('bad_reply');
-    let offset = 0;
-    return header.runs.map(({ state, length }) => {
-      if (state !== 'ok') return new KeepsakeError(state);
-      offset += length;
-      return content.subarray(offset - length, offset);
+    super(scope, {
+      route: readFiles,
+      keyOf: (file) => library.collections.fileKey(file),
+      onDamaged: (file) => library.items.markDamaged(file, true),
     });
   }
 }

@@ -5,13 +5,16 @@ import {
   SEAL_OVERHEAD,
   codeOf,
   sendUploads,
+  type Route,
   type Run,
   type UploadEnd,
   type UploadResult,
   type UploadStart,
   type Usage,
 } from '@keepsake/protocol';
+import type { z } from 'zod';
 import { isTooLarge } from '../flow/batches.ts';
+import type { Host } from '../ports/host.ts';
 import type { AccountScope } from '../scope.ts';
 import { Batcher } from './batcher.ts';
 import type { NetworkRule } from './network-rule.ts';
@@ -21,12 +24,17 @@ const SEALED_CHUNK_BYTES = CHUNK_BYTES + SEAL_OVERHEAD;
 const RECORD_BYTES = 2048;
 const SUCCESSES_BEFORE_GROWING = 16;
 
+type Scope = Pick<AccountScope, 'api' | 'signal'> & { host: Pick<Host, 'capacity'> };
+type Rule = Pick<NetworkRule, 'check' | 'wifiOnly'>;
+/** `sendUploads`, or its twin for the guests of a collect link. */
+type UploadRoute = Route<z.ZodType, z.ZodType<{ results: UploadResult[]; usage?: Usage }>>;
+
 /** Any of the three steps of one upload. */
 export interface UploadStep {
   id: string;
   create?: Omit<UploadStart, 'id'>;
   run?: Run & { bytes: Uint8Array };
-  complete?: Omit<UploadEnd, 'id'>;
+  complete?: Omit<UploadEnd, 'id'> | { note: string };
 }
 
 function weightOf(steps: UploadStep[]): number {
@@ -51,8 +59,9 @@ function halves({ id, create, run, complete }: UploadStep): [UploadStep, UploadS
  * proxy refuses them, and for a while when connections drop, down to one chunk.
  */
 export class UploadChannel {
-  private readonly scope: Pick<AccountScope, 'api' | 'signal'>;
-  private readonly rule: NetworkRule;
+  private readonly scope: Scope;
+  private readonly rule: Rule;
+  private readonly route: UploadRoute;
   private readonly onUsage: (usage: Usage) => void;
   private readonly batcher: Batcher<UploadStep, UploadResult>;
   private readonly underWay = new Set<AbortController>();
@@ -61,12 +70,14 @@ export class UploadChannel {
   private successes = 0;
 
   constructor(
-    scope: Pick<AccountScope, 'host' | 'api' | 'signal'>,
-    rule: NetworkRule,
+    scope: Scope,
+    rule: Rule,
     onUsage: (usage: Usage) => void,
+    route: UploadRoute = sendUploads,
   ) {
     this.scope = scope;
     this.rule = rule;
+    this.route = route;
     this.onUsage = onUsage;
     this.chunks = this.ceiling = scope.host.capacity.runChunks;
     this.batcher = new Batcher({
@@ -138,14 +149,14 @@ export class UploadChannel {
     const request = new AbortController();
     this.underWay.add(request);
     const reply = await this.scope.api
-      .call(sendUploads, input, {
+      .call(this.route, input, {
         content,
         unmeteredOnly: this.rule.wifiOnly,
         signal: request.signal,
       })
       .finally(() => this.underWay.delete(request));
 
-    this.onUsage(reply.usage);
+    if (reply.usage) this.onUsage(reply.usage);
     if (++this.successes % SUCCESSES_BEFORE_GROWING === 0)
       this.chunks = Math.min(this.ceiling, this.chunks * 2);
     const results = new Map(reply.results.map((result) => [result.id, result]));

@@ -1,0 +1,3 @@
+export * from './guest.ts';
+export * from './limits.ts';
+export * from './owner.ts';
