@@ -26,7 +26,7 @@ async function start(page: Page, files: PickedFile[] | string[]) {
 
 async function openExport(page: Page) {
   await page.getByRole('tab', { name: /Settings/ }).click();
-  await press(page, /^Export/);
+  await press(page, /Download all originals/);
 }
 
 async function downloadBy(page: Page, button: string): Promise<Download> {
