@@ -14,7 +14,7 @@ test('check 12: files past the quota are listed with "Quota exceeded"', async ({
   for (const name of ['a.jpg', 'b.jpg', 'c.jpg']) await camera.write(name, noise(name, 100_000));
 
   await expect(chip(page, 'Quota full')).toBeVisible();
-  await expect(page.getByText("Ask the server's operator for more storage").first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Upgrade' })).toBeVisible();
   await expectAccessible(page);
   await press(page, 'See skipped files');
   await expect(page.getByRole('listitem').filter({ hasText: 'Quota exceeded' })).toHaveCount(2);

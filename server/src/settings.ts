@@ -3,6 +3,7 @@ import { FREE_QUOTA_BYTES, field } from '@keepsake/protocol';
 import { z } from 'zod';
 
 export const MAX_LOCATIONS = 3;
+const DEFAULT_PLAN_BYTES = [50, 200, 2048].map((gigabytes) => gigabytes * 1024 ** 3);
 
 /** A setting that cannot work. `setting` is its name in `Settings`. */
 export class SettingError extends Error {
@@ -54,6 +55,11 @@ const fields = z.object({
   port: z.int('must be a number from 0 to 65535').min(0).max(65535).default(8080),
   publicUrl: publicUrl.nullable().default(null),
   freeQuotaBytes: z.int().nonnegative().default(FREE_QUOTA_BYTES),
+  /** The sizes of the paid plans. */
+  planBytes: z
+    .array(z.int().positive('must give sizes above zero'))
+    .min(1, 'must give at least one size')
+    .default(DEFAULT_PLAN_BYTES),
   /** A PostgreSQL URL. Without one, SQLite in the data folder. */
   database: z
     .string()

@@ -126,6 +126,8 @@ export interface TwoFactorApi {
 export interface AccountApi
   extends ServerChoiceApi, SignUpApi, LogInApi, ProofApi, SecurityApi, TwoFactorApi {
   session(): Promise<SessionState>;
+  /** After proof. Deletes the account from the server, and then from this device. */
+  deleteAccount(): Promise<void>;
   /** Completes the log-in, recovery or proof that asked for it. A wrong code can be tried again. */
   giveSecondFactor(factor: SecondFactor): Promise<void>;
 }

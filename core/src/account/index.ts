@@ -1,10 +1,11 @@
+import { deleteAccount } from '@keepsake/protocol';
 import type { Events } from '../events.ts';
 import type { Host } from '../ports/host.ts';
 import type { Sessions } from '../session.ts';
 import type { AccountApi } from './api.ts';
 import { FreshProof } from './fresh-proof.ts';
 import { createLogIn } from './log-in.ts';
-import { isPassword } from './password-check.ts';
+import { forgetPassword, isPassword } from './password-check.ts';
 import { PendingChallenge } from './second-factor.ts';
 import { createSecurity } from './security.ts';
 import { ServerChoice } from './server-choice.ts';
@@ -37,6 +38,12 @@ export function createAccount({ host, sessions, events }: AccountParts): Account
       const info = await servers.choose(url);
       events.emit('session', null);
       return info;
+    },
+    async deleteAccount() {
+      const { api } = sessions.require().scope;
+      await proof.spend((ticket) => api.call(deleteAccount, { ticket }));
+      await sessions.end();
+      await forgetPassword(host);
     },
     server: async () =>
       servers.ping(sessions.current?.credentials.serverUrl ?? (await servers.require())),

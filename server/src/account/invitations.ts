@@ -22,12 +22,18 @@ export async function hasAccounts(db: Db): Promise<boolean> {
 export async function createInvitation(
   { db, clock, settings }: Pick<Context, 'db' | 'clock' | 'settings'>,
   email: string | null,
+  familyInvitationId?: string,
 ): Promise<Invitation> {
   const code = newCode(CODE_LENGTH);
   const expires_at = clock.now() + INVITATION_DAYS * DAY;
   await db
     .insertInto('invitations')
-    .values({ code_hash: digest(normalizeCode(code)), email, expires_at })
+    .values({
+      code_hash: digest(normalizeCode(code)),
+      email,
+      expires_at,
+      family_invitation_id: familyInvitationId,
+    })
     .execute();
   const fragment = new URLSearchParams({ invite: code, ...(email && { email }) });
   return { code, link: settings.publicUrl && `${settings.publicUrl}/#${fragment}` };
@@ -44,6 +50,16 @@ export async function isInvited({ db, now }: Turn, email: string, code: string):
     .executeTakeFirst();
   if (!invitation) return false;
   return invitation.email === null ? !(await hasAccounts(db)) : invitation.email === email;
+}
+
+/** Whether the code is that of the link which the server printed for its first account. */
+export async function isFirstAccountCode({ db }: Turn, code: string): Promise<boolean> {
+  const invitation = await db
+    .selectFrom('invitations')
+    .select('email')
+    .where('code_hash', '=', digest(normalizeCode(code)))
+    .executeTakeFirst();
+  return invitation?.email === null;
 }
 
 /** Once this address has an account, its invitations and the first account's links are spent. */

@@ -64,7 +64,12 @@ export interface AccountTables {
   };
   attempts: { key: string; failures: number; blocked_until: number; forget_at: number };
   /** Without an address, it is the link for the server's first account. */
-  invitations: { code_hash: string; email: string | null; expires_at: number };
+  invitations: {
+    code_hash: string;
+    email: string | null;
+    expires_at: number;
+    family_invitation_id: string | null;
+  };
 }
 
 const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();

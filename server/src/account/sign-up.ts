@@ -4,9 +4,15 @@ import type { Context } from '../context.ts';
 import type { Db } from '../database/tables.ts';
 import type { Router } from '../http/router.ts';
 import { addressProofMail, addressTakenMail } from '../mail/messages.ts';
+import { grantPlan } from '../plans/grant.ts';
 import { Attempts, tooManyAttempts, type Limit } from './attempts.ts';
 import { recordEvent } from './events.ts';
-import { createInvitation, isInvited, spendInvitations } from './invitations.ts';
+import {
+  createInvitation,
+  isFirstAccountCode,
+  isInvited,
+  spendInvitations,
+} from './invitations.ts';
 import { passwordColumns, phraseColumns } from './locks.ts';
 import { networkOf } from './network.ts';
 import { matches } from './secrets.ts';
@@ -102,6 +108,11 @@ export function addSignUpRoutes(router: Router, context: AccountContext): void {
         .returning(['id', 'email'])
         .executeTakeFirst();
       if (!account) throw new KeepsakeError(earlier ? 'conflict' : 'email_taken');
+      if (publicUrl && (await isFirstAccountCode(turn, input.invitation!))) {
+        // The operator's own account, so that its family works without a command.
+        const storageBytes = Math.max(...context.settings.planBytes);
+        await grantPlan(turn.db, turn.now, account.id, { storageBytes, renewsAt: null });
+      }
       await spendInvitations(turn, account.email);
       await recordEvent(turn, account, 'signed_up');
       return startSession(turn, account.id);

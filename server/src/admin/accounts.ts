@@ -1,11 +1,14 @@
-import type { Usage } from '@keepsake/protocol';
+import type { Entitlement, Usage } from '@keepsake/protocol';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/tables.ts';
-import { usageOf } from '../quota/quota.ts';
+import { entitlementIn } from '../plans/entitlement.ts';
+import { limitOf, poolOf } from '../quota/pool.ts';
+import { UNUSED } from '../quota/quota.ts';
 import { AdminError } from './admin-error.ts';
 
-export interface AccountSummary extends Usage {
+export interface AccountSummary extends Usage, Pick<Entitlement, 'status' | 'familyRole'> {
   email: string;
+  plan: string;
   createdAt: string;
 }
 
@@ -19,19 +22,33 @@ export async function accountIdOf(db: Db, email: string): Promise<string> {
   return account.id;
 }
 
+/** The bytes are each account's own. The plan and the quota are those that it draws on. */
 export async function listAccounts({
   db,
   settings,
 }: Pick<Context, 'db' | 'settings'>): Promise<AccountSummary[]> {
-  const rows = await db
+  const accounts = await db
     .selectFrom('accounts')
-    .leftJoin('quotas', 'quotas.account_id', 'accounts.id')
-    .select(['email', 'created_at', 'quota_bytes', 'used_bytes', 'reserved_bytes'])
+    .select(['id', 'email', 'created_at'])
     .orderBy('email')
     .execute();
-  return rows.map(({ email, created_at, quota_bytes, ...row }) => {
-    const figures = { used_bytes: row.used_bytes ?? 0, reserved_bytes: row.reserved_bytes ?? 0 };
-    const usage = usageOf({ quota_bytes, ...figures }, settings);
-    return { email, createdAt: new Date(created_at).toISOString(), ...usage };
-  });
+  const rows = await db.selectFrom('quotas').selectAll().execute();
+  const quotas = new Map(rows.map((row) => [row.account_id, row]));
+  const summaries: AccountSummary[] = [];
+  for (const { id, email, created_at } of accounts) {
+    const own = quotas.get(id) ?? { account_id: id, ...UNUSED };
+    const pool = await poolOf(db, own);
+    const { plan, status, familyRole } = entitlementIn(pool, settings);
+    summaries.push({
+      email,
+      createdAt: new Date(created_at).toISOString(),
+      usedBytes: own.used_bytes,
+      reservedBytes: own.reserved_bytes,
+      quotaBytes: limitOf(pool, settings),
+      plan: plan.id,
+      status,
+      familyRole,
+    });
+  }
+  return summaries;
 }

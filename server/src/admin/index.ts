@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Entitlement } from '@keepsake/protocol';
 import * as account from '../account/index.ts';
 import { SERVER_KEY_FILE } from '../account/server-key.ts';
 import { sqlitePath } from '../database/open.ts';
@@ -19,6 +20,7 @@ import { scrub, type ScrubReport } from '../storage/scrub.ts';
 import { syncFolder } from '../sync-folder.ts';
 import { accountIdOf, listAccounts, type AccountSummary } from './accounts.ts';
 import { AdminError } from './admin-error.ts';
+import { setPlan, type PlanOrder } from './plans.ts';
 
 const OWN_TOOLS = 'With PostgreSQL, use pg_dump or pg_basebackup.';
 
@@ -44,7 +46,11 @@ export class Admin {
     });
   }
 
-  /** Null returns the account to the free quota. */
+  setPlan(email: string, order: PlanOrder): Promise<Entitlement> {
+    return this.using(openRecords, (records) => setPlan(records, email, order));
+  }
+
+  /** Null returns the account to its plan's quota. */
   setQuota(email: string, bytes: number | null): Promise<void> {
     return this.using(openRecords, async ({ db }) =>
       setQuota(db, await accountIdOf(db, email), bytes),

@@ -64,3 +64,21 @@ export function addressTakenMail(to: string, server: string | null): Mail {
   const advice = `This address already has an account at ${server}. Log in instead. If you forgot your password, your recovery phrase sets a new one.`;
   return mail(to, 'You already have an account', advice, NOT_YOU);
 }
+
+export function familyMail(to: string, adminEmail: string, invitation: Invitation | null): Mail {
+  return mail(
+    to,
+    'You are invited to a family plan',
+    `${adminEmail} invites you to share their storage. Your gallery stays private: they see only how much you store.`,
+    'To accept, log in with this address and open Settings, then Family.',
+    invitation && `No account yet? ${howToSignUp(invitation)}`,
+  );
+}
+
+export function deletionMail(to: string, server: string | null): Mail {
+  return mail(
+    to,
+    'Your account was deleted',
+    `Your account${server ? ` at ${server}` : ''} was deleted. Its encrypted files are being removed, and will all be gone within 30 days.`,
+  );
+}

@@ -1,32 +1,68 @@
 import type { Usage } from '@keepsake/protocol';
 import type { Db } from '../database/tables.ts';
 import type { Settings } from '../settings.ts';
+import { holdFamily, limitOf, poolOf } from './pool.ts';
 import type { QuotaRow } from './schema.ts';
 
-const UNUSED = { quota_bytes: null, used_bytes: 0, reserved_bytes: 0, preview_bytes: 0 };
+type QuotaSettings = Pick<Settings, 'freeQuotaBytes'>;
 
-export function usageOf(
-  row: Pick<QuotaRow, 'quota_bytes' | 'used_bytes' | 'reserved_bytes'>,
-  { freeQuotaBytes }: Pick<Settings, 'freeQuotaBytes'>,
-): Usage {
-  return {
-    usedBytes: row.used_bytes,
-    reservedBytes: row.reserved_bytes,
-    quotaBytes: row.quota_bytes ?? freeQuotaBytes,
-  };
-}
+/** An account's row is made at its first write. */
+export const UNUSED: Omit<QuotaRow, 'account_id'> = {
+  quota_bytes: null,
+  plan_bytes: null,
+  plan_status: null,
+  renews_at: null,
+  family_id: null,
+  used_bytes: 0,
+  reserved_bytes: 0,
+  preview_bytes: 0,
+};
 
-export async function readUsage(
-  db: Db,
-  settings: Pick<Settings, 'freeQuotaBytes'>,
-  accountId: string,
-): Promise<Usage> {
+export async function readQuota(db: Db, accountId: string): Promise<QuotaRow> {
   const row = await db
     .selectFrom('quotas')
     .selectAll()
     .where('account_id', '=', accountId)
     .executeTakeFirst();
-  return usageOf(row ?? UNUSED, settings);
+  return row ?? { account_id: accountId, ...UNUSED };
+}
+
+/** In a family, these are the whole family's figures. */
+async function pooledUsage(db: Db, settings: QuotaSettings, quota: QuotaRow): Promise<Usage> {
+  const pool = await poolOf(db, quota);
+  return {
+    usedBytes: pool.sharers.reduce((sum, row) => sum + row.used_bytes, 0),
+    reservedBytes: pool.sharers.reduce((sum, row) => sum + row.reserved_bytes, 0),
+    quotaBytes: limitOf(pool, settings),
+  };
+}
+
+export async function readUsage(
+  db: Db,
+  settings: QuotaSettings,
+  accountId: string,
+): Promise<Usage> {
+  return pooledUsage(db, settings, await readQuota(db, accountId));
+}
+
+/** For a write inside `withAccount` that takes up room: nobody in the family can take it first. */
+export async function holdUsage(tx: Db, settings: QuotaSettings, quota: QuotaRow): Promise<Usage> {
+  await holdFamily(tx, quota.family_id);
+  return pooledUsage(tx, settings, quota);
+}
+
+/** Locks the account's quota row until the commit. */
+export function holdAccount(tx: Db, accountId: string): Promise<QuotaRow> {
+  return tx
+    .insertInto('quotas')
+    .values({ account_id: accountId, ...UNUSED })
+    .onConflict((held) =>
+      held
+        .column('account_id')
+        .doUpdateSet((row) => ({ used_bytes: row.ref('quotas.used_bytes') })),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 /**
@@ -38,19 +74,15 @@ export function withAccount<Result>(
   accountId: string,
   work: (tx: Db, quota: QuotaRow) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (tx) => {
-    const quota = await tx
-      .insertInto('quotas')
-      .values({ account_id: accountId, ...UNUSED })
-      .onConflict((held) =>
-        held
-          .column('account_id')
-          .doUpdateSet((row) => ({ used_bytes: row.ref('quotas.used_bytes') })),
-      )
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return work(tx, quota);
-  });
+  return db.transaction().execute(async (tx) => work(tx, await holdAccount(tx, accountId)));
+}
+
+export async function updateQuota(
+  tx: Db,
+  accountId: string,
+  changes: Partial<QuotaRow>,
+): Promise<void> {
+  await tx.updateTable('quotas').set(changes).where('account_id', '=', accountId).execute();
 }
 
 /** Adds to the account's figures. A negative amount gives bytes back. */
@@ -75,15 +107,9 @@ export async function charge(
     .execute();
 }
 
-/** Null returns the account to the free quota. */
-export async function setQuota(db: Db, accountId: string, bytes: number | null): Promise<void> {
-  await withAccount(db, accountId, (tx) =>
-    tx
-      .updateTable('quotas')
-      .set({ quota_bytes: bytes })
-      .where('account_id', '=', accountId)
-      .execute(),
-  );
+/** Null returns the account to its plan's quota. */
+export function setQuota(db: Db, accountId: string, bytes: number | null): Promise<void> {
+  return withAccount(db, accountId, (tx) => updateQuota(tx, accountId, { quota_bytes: bytes }));
 }
 
 /** Only originals count. Previews are capped instead, and a repair replaces what is paid for. */
@@ -97,4 +123,9 @@ export function totalPreviews(files: { kind: string; size: number }[]): number {
 
 export function totalCharged(files: { kind: string; size: number }[]): number {
   return files.reduce((sum, file) => sum + chargedBytes(file), 0);
+}
+
+export function usageOf(row: QuotaRow, { freeQuotaBytes }: QuotaSettings): Usage {
+  const quotaBytes = row.quota_bytes ?? freeQuotaBytes;
+  return { usedBytes: row.used_bytes, reservedBytes: row.reserved_bytes, quotaBytes };
 }

@@ -5,6 +5,7 @@ import { Notice } from '..';
 import type { Remedy } from '../../lib/backup/describe-status';
 import { useDescribedStatus } from '../../lib/backup/reads';
 import { useSession } from '../../state/engine';
+import { QuotaBanner } from '../plans/QuotaBanner';
 import { RemedyButton } from './RemedyButton';
 
 interface Props {
@@ -25,6 +26,8 @@ export function AttentionBanner({ only, style }: Props): ReactElement | null {
     hint: t('wait.log_in.hint'),
   };
   const shown = ended || (status?.tone === 'bad' && status.phase.name !== 'failed' && status);
+  const isQuotaOrNone = !shown || (!ended && status?.phase.name === 'quota_full');
+  if (isQuotaOrNone && !only) return <QuotaBanner style={style} />;
   if (!shown || (only && !only.some((remedy) => remedy === shown.remedy))) return null;
   return (
     <View role="alert" style={style}>

@@ -10,6 +10,7 @@ interface Flags {
   location?: string[];
   publicUrl?: string;
   freeQuota?: number;
+  plans?: number[];
   smtpUrl?: string;
   smtpFrom?: string;
   host?: string;
@@ -29,6 +30,7 @@ const NAMES: Record<string, string> = {
   locations: '--location',
   publicUrl: '--public-url',
   freeQuotaBytes: '--free-quota',
+  planBytes: '--plans',
   'smtp.url': '--smtp-url',
   'smtp.from': '--smtp-from',
   host: '--host',
@@ -79,6 +81,9 @@ export function addStorageFlags(command: Command): Command {
     ).argParser((address, earlier: string[] = []) => [...earlier, address]),
     option('--public-url <url>', 'the https address at which others reach this server'),
     option('--free-quota <size>', "each account's storage (default: 10GB)").argParser(parseSize),
+    option('--plans <sizes>', 'the paid plans (default: 50GB,200GB,2TB)').argParser((text) =>
+      text.split(',').map(parseSize),
+    ),
     option('--smtp-url <url>', 'an smtp:// or smtps:// URL for sending mail'),
     option('--smtp-from <address>', 'the address that mail comes from'),
   ]) {
@@ -131,6 +136,7 @@ export function settingsFrom(command: Command): SettingsInput {
     s3: accessKeyId ? { accessKeyId, secretAccessKey: secret ?? '' } : null,
     publicUrl: flags.publicUrl,
     freeQuotaBytes: flags.freeQuota,
+    planBytes: flags.plans,
     smtp: flags.smtpUrl ? { url: flags.smtpUrl, from: flags.smtpFrom! } : null,
     host: flags.host,
     port: flags.port,

@@ -1,0 +1,1 @@
+export { GRACE_DAYS, MAX_FAMILY_MEMBERS } from '@keepsake/protocol';

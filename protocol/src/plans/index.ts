@@ -1,0 +1,3 @@
+export * from './deletion.ts';
+export * from './family.ts';
+export * from './plans.ts';
