@@ -2,7 +2,11 @@ import { mkdirSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { createEngine, type BackupRequest, type Client, type Engine } from '@keepsake/core';
-import { logInForTest, signUpForTest } from '@keepsake/core/account/testing/accounts';
+import {
+  TEST_PASSWORD,
+  logInForTest,
+  signUpForTest,
+} from '@keepsake/core/account/testing/accounts';
 import type { NetworkKind } from '@keepsake/core/ports/device';
 import { openNodeHost, type NodeHost, type NodeHostOptions } from '@keepsake/desktop/host/index';
 import { startStandIn, type StandInOptions } from '@keepsake/server/testing/stand-in';
@@ -89,6 +93,8 @@ export class Device {
   async items(name: 'gallery' | 'trash' | 'hidden' = 'gallery') {
     const { library } = this.client;
     await library.sync();
+    if (name === 'hidden')
+      await this.client.lock.openVault({ kind: 'password', password: TEST_PASSWORD });
     return (await library.items(await library.ids({ name }))).sort((a, b) =>
       a.name.localeCompare(b.name),
     );

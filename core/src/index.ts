@@ -13,3 +13,4 @@ export type * from './verify/api.ts';
 export type * from './plans/api.ts';
 export type * from './memories/api.ts';
 export type * from './lock/api.ts';
+export type * from './links/api.ts';

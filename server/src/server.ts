@@ -15,6 +15,8 @@ import { hasWebApp } from './http/web-app.ts';
 import { allJobs } from './jobs/all-jobs.ts';
 import { Scheduler } from './jobs/scheduler.ts';
 import { registerLibraryRoutes } from './library/routes.ts';
+import { authenticateLink } from './links/admission.ts';
+import { registerLinkRoutes } from './links/routes.ts';
 import { addHealth } from './monitoring/health.ts';
 import { storageWarnings } from './monitoring/status.ts';
 import { canPurchase } from './plans/catalogue.ts';
@@ -51,6 +53,7 @@ export interface ServerOverrides extends Overrides {
 function addRoutes(app: FastifyInstance, services: Services): Route[] {
   const router = new Router(app, {
     authenticate: (token) => authenticate(services, token),
+    authenticateLink: (pass) => authenticateLink(services, pass),
     durable: services.durable,
   });
   router.addPublic(ping, async () => ({
@@ -65,6 +68,7 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
   registerTransferRoutes(router, services);
   registerDocumentRoutes(router, services);
   registerPlanRoutes(router, services);
+  registerLinkRoutes(router, services);
 
   let document: object | undefined;
   app.get('/api/openapi.json', () => (document ??= openApiDocument(router.routes, API_VERSION)));

@@ -5,6 +5,7 @@ import { backupArea } from '../screens/backup/routes';
 import { exportArea } from '../screens/export/routes';
 import { galleryArea } from '../screens/gallery/routes';
 import { lockArea } from '../screens/lock/routes';
+import { memoriesArea } from '../screens/memories/routes';
 import { plansArea } from '../screens/plans/routes';
 import { settingsArea } from '../screens/settings/routes';
 import { trashArea } from '../screens/trash/routes';
@@ -23,5 +24,6 @@ export const areas: Area[] = [
   settingsArea,
   lockArea,
   plansArea,
+  memoriesArea,
   hostArea,
 ];

@@ -1,5 +1,5 @@
 import { KeepsakeError } from '@keepsake/protocol';
-import { randomId } from '../crypto/ids.ts';
+import { orderedId } from '../crypto/ids.ts';
 import type { ItemRecord } from '../crypto/item-record.ts';
 import { patched } from '../library/patch.ts';
 import { stemOf } from '../library/stored-item.ts';
@@ -91,7 +91,7 @@ export async function storeOriginal(
     const meanwhile = await existing(sealed.contentHash);
     if (meanwhile) return meanwhile;
     const half = couldBeLiveHalf(facts) ? await known.otherHalf({ name, facts }) : null;
-    const itemId = half?.id ?? randomId(scope.host.crypto.sodium);
+    const itemId = half?.id ?? orderedId(scope.host.crypto.sodium, scope.host.clock.now());
     const role = half && facts.kind === 'video' ? 'motion' : 'original';
     const start = half ? undefined : { revision: 1, record };
     const commit = await uploader.commit(

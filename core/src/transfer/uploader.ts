@@ -1,7 +1,7 @@
-import { KeepsakeError, MAX_BATCH, chunkCount } from '@keepsake/protocol';
+import { KeepsakeError, MAX_BATCH, chunkCount, type NewFile } from '@keepsake/protocol';
 import { KEY_BYTES } from '../crypto/account-keys.ts';
 import { keyedHash, sealFile, type FileRecord } from '../crypto/file-record.ts';
-import { randomId } from '../crypto/ids.ts';
+import { orderedId } from '../crypto/ids.ts';
 import type { ItemRecord } from '../crypto/item-record.ts';
 import type { Library } from '../library/library.ts';
 import type { ItemNews } from '../library/store.ts';
@@ -49,7 +49,7 @@ export class Uploader {
   /** A new file under a new key. */
   plan(size: number, kind: 'content' | 'preview'): UploadPlan {
     const { sodium } = this.scope.host.crypto;
-    const id = randomId(sodium);
+    const id = orderedId(sodium, this.scope.host.clock.now());
     return { uploadId: id, fileId: id, key: sodium.random(KEY_BYTES), create: { size, kind } };
   }
 
@@ -72,12 +72,12 @@ export class Uploader {
     };
   }
 
-  /** Lists the content as a file, on the server and then here. */
-  async commit(
-    content: SealedContent,
+  /** What the server is told of a new file, and what this device notes once it is listed. */
+  describe(
+    content: Omit<SealedContent, 'complete'>,
     draft: FileDraft,
     { itemId, start }: Destination,
-  ): Promise<Commit> {
+  ): { listing: NewFile; news: ItemNews } {
     const { host, keys } = this.scope;
     const { sodium } = host.crypto;
     const { fileId: id, key, size, contentHash } = content;
@@ -86,23 +86,26 @@ export class Uploader {
     const { digest, keyVersion, wrap, signature } = sealed;
     const file = { id, itemId, digest, record, collectionId: keys.libraryId, keyVersion, wrap };
     const news = { id: itemId, owned: true, revision: 0, record: {}, ...start, files: [file] };
-    const result = await content.complete({
-      file: {
-        itemId,
-        hash: keyedHash(sodium, keys, itemId, record),
-        record: sealed.record,
-        signature,
-        wrap,
-        item: start && this.library.items.seal(news),
-      },
-    });
+    const hash = keyedHash(sodium, keys, itemId, record);
+    const item = start && this.library.items.seal(news);
+    return { listing: { itemId, hash, record: sealed.record, signature, wrap, item }, news };
+  }
+
+  /** Lists the content as a file, on the server and then here. */
+  async commit(
+    content: SealedContent,
+    draft: FileDraft,
+    destination: Destination,
+  ): Promise<Commit> {
+    const { listing, news } = this.describe(content, draft, destination);
+    const result = await content.complete({ file: listing });
     if (result.state === 'open') throw new KeepsakeError('bad_reply');
     if (result.state === 'duplicate') {
       await this.library.sync();
       return result;
     }
     await this.saves.add(news);
-    return { state: 'stored', file };
+    return { state: 'stored', file: news.files[0]! };
   }
 
   /** Adds a small file, such as a preview, to one of the account's items. It may take `bytes`. */

@@ -19,6 +19,7 @@ const MODULES: [names: string[], load: Loader][] = [
   [['verify'], () => import('../commands/verify.ts')],
   [['previews'], () => import('../commands/previews.ts')],
   [['plan', 'family', 'support', 'delete-account'], () => import('../commands/plans/index.ts')],
+  [['album', 'favourite', 'hide', 'unhide'], () => import('../commands/organise/index.ts')],
   [['desktop'], () => import('../commands/desktop.ts')],
   [['serve'], () => import('../commands/serve.ts')],
   [['admin'], () => import('../commands/admin.ts')],
