@@ -22,10 +22,7 @@ export async function likelyCopies(
   candidates: Candidate[],
 ): Promise<Set<Candidate>> {
   const copies = new Set<Candidate>();
-  const ids = [
-    ...(await library.ids({ name: 'gallery' })),
-    ...(await library.ids({ name: 'hidden' })),
-  ];
+  const ids = await library.ids({ name: 'gallery' });
   const stemOf = (name: string): string => keyOf(splitName(name).stem);
   const dated = ids.length > 0 ? candidates.filter(({ hints }) => hints?.takenAt) : [];
   const byStem = Map.groupBy(dated, ({ members: [first] }) =>

@@ -41,9 +41,15 @@ export function importCalls(engine: Engine, source: ImportSource): ImportCalls {
       .catch(() => undefined);
   });
 
+  /** These calls do not go through the engine, so they ask it whether it is locked or signed out. */
+  async function admit(): Promise<void> {
+    await client.exports.handovers();
+  }
+
   return {
-    importState: async () => state,
+    importState: () => admit().then(() => state),
     async surveyImport(paths) {
+      await admit();
       await endImport();
       stop = new AbortController();
       work({ name: 'reading' }, async () => {
@@ -53,6 +59,7 @@ export function importCalls(engine: Engine, source: ImportSource): ImportCalls {
       });
     },
     async startImport({ skipCopies }) {
+      await admit();
       if (state.name !== 'ready' || !survey) return;
       const running = survey.run({ skipCopies, cancelsQueue: true }).finally(release);
       work({ ...state, name: 'importing' }, async () => ({ name: 'done', report: await running }));
