@@ -1,8 +1,11 @@
+import { KeepsakeError } from '@keepsake/protocol';
 import { createAccount } from './account/index.ts';
-import type { Engine, EngineOptions, SignedInClient } from './client.ts';
+import type { Client, Engine, EngineOptions } from './client.ts';
 import { Events } from './events.ts';
 import { openFeatures } from './features.ts';
+import { isAnnouncedWhileLocked, isCallableWhileLocked } from './lock/while-locked.ts';
 import type { Host } from './ports/host.ts';
+import { answerCalls, remoteClient } from './remote.ts';
 import { Sessions } from './session.ts';
 
 /** Starts the engine on a host, with the account that was last signed in there. */
@@ -10,31 +13,21 @@ export async function createEngine(host: Host, options: EngineOptions): Promise<
   const events = new Events();
   const sessions = new Sessions(host, events, (scope) => openFeatures(scope, options));
   await sessions.restore();
-
-  /** Passes each call to whichever account is signed in at that moment. */
-  function signedIn<Name extends keyof SignedInClient>(name: Name): SignedInClient[Name] {
-    return new Proxy({} as SignedInClient[Name], {
-      get(_, method) {
-        if (typeof method !== 'string' || method === 'then') return undefined;
-        return async (...args: unknown[]) => {
-          const api = sessions.require().features.client[name];
-          return Reflect.apply(Reflect.get(api, method) as () => unknown, api, args);
-        };
-      },
-    });
-  }
+  const account = createAccount({ host, sessions, events });
+  const isLocked = (): boolean => sessions.current?.features.lock.isLocked ?? false;
 
   return {
-    client: {
-      account: createAccount({ host, sessions, events }),
-      library: signedIn('library'),
-      albums: signedIn('albums'),
-      backup: signedIn('backup'),
-      media: signedIn('media'),
-      exports: signedIn('exports'),
-      verify: signedIn('verify'),
-    },
-    subscribe: (listener) => events.subscribe(listener),
+    // Every call passes the app lock, and goes to whichever account is signed in at that moment.
+    client: remoteClient(async (area, method, args) => {
+      if (isLocked() && !isCallableWhileLocked(area as keyof Client, method))
+        throw new KeepsakeError('locked');
+      const areas = area === 'account' ? { account } : sessions.require().features.client;
+      return answerCalls(areas)(area, method, args);
+    }),
+    subscribe: (listener) =>
+      events.subscribe((event) => {
+        if (!isLocked() || isAnnouncedWhileLocked(event.topic)) listener(event);
+      }),
     close: () => sessions.close(),
   };
 }

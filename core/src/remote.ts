@@ -19,10 +19,10 @@ export function fromFailure(failure: Failure): Error {
 }
 
 /** The engine's end. */
-export function answerCalls(client: Client): ClientCall {
+export function answerCalls(client: Partial<Client>): ClientCall {
   return async (area, method, args) => {
-    const known = Object.hasOwn(client, area) && !(method in Object.prototype);
     const api = client[area as keyof Client];
+    const known = api && Object.hasOwn(client, area) && !(method in Object.prototype);
     const call: unknown = known ? Reflect.get(api, method) : undefined;
     if (typeof call !== 'function') throw new KeepsakeError('bad_request');
     return Reflect.apply(call, api, args);

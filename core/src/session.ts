@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { openAccountKeys } from './crypto/account-keys.ts';
 import type { Events } from './events.ts';
+import { LOCK_SECRET } from './lock/record.ts';
 import type { Host } from './ports/host.ts';
 import type { AccountScope } from './scope.ts';
 import { ServerApi } from './server-api.ts';
@@ -137,6 +138,7 @@ export class Sessions<Features extends Closable = Closable> {
     const scope = this.open?.scope;
     await this.deactivate();
     await this.host.secrets.remove(SECRET_NAME);
+    await this.host.secrets.remove(LOCK_SECRET);
     await scope?.values.clear();
     if (scope) await this.host.databases.remove(scope.keys.accountId);
     await Promise.all([this.host.pictures.sweep(), this.host.exports.sweep()]);

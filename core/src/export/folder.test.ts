@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { noise, writeFile } from '../../../testing/files.ts';
 import { sha256 } from '../../../testing/media.ts';
 import { startRig, type DeviceOptions } from '../../../testing/rig.ts';
+import { TEST_PASSWORD } from '../account/testing/accounts.ts';
 import type { SourceAsset } from '../ports/source.ts';
 import { MAY_2019, exportTo, exported, manifestOf } from './testing/exported.ts';
 
@@ -151,6 +152,7 @@ describe('export to a folder', () => {
     expect(JSON.stringify(manifestOf(out))).not.toContain('secret');
 
     await device.client.library.trash([a!.id]);
+    await device.client.lock.openVault({ kind: 'password', password: TEST_PASSWORD });
     expect(await exportTo(device, out, { hidden: true })).toMatchObject({ hiddenLeftOut: 0 });
     expect(Object.keys(exported(out))).toEqual(['2019/05/a.jpg', 'Hidden/2019/05/secret.jpg']);
   });

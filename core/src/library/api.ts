@@ -10,7 +10,9 @@ export type View =
   /** These items, as far as they are in the gallery. For search results and the like. */
   | { name: 'items'; ids: string[] }
   | { name: 'hidden' }
-  | { name: 'trash' };
+  /** Leaves out hidden items, which have a trash of their own inside the vault. */
+  | { name: 'trash' }
+  | { name: 'hiddenTrash' };
 
 export interface DayCount {
   /** `YYYY-MM-DD`. */
@@ -82,8 +84,10 @@ export interface Item {
 }
 
 export interface LibrarySummary extends Usage {
-  /** Outside the trash. */
+  /** Neither hidden nor in the trash. */
   items: number;
+  /** So that an export can say what it leaves out. */
+  hiddenItems: number;
   /** Null until this device has synced once. */
   syncedAt: number | null;
   /** Records that the server gave and that did not authenticate. */
@@ -100,8 +104,10 @@ export interface LibraryApi {
   tiles(view: View, window: TileWindow): Promise<Tile[]>;
   /** Every stored item in the view. */
   ids(view: View): Promise<string[]>;
-  /** In the order asked, leaving out ids that name nothing. */
+  /** In the order asked, leaving out ids that name nothing, and hidden items while the vault is shut. */
   items(ids: string[]): Promise<Item[]>;
+  /** Those of the items that are the account's own. */
+  own(ids: string[]): Promise<string[]>;
   /** These changes show at once. An app sends them when it can; a command does so or throws. */
   setHidden(ids: string[], hidden: boolean): Promise<void>;
   setFavourite(ids: string[], favourite: boolean): Promise<void>;

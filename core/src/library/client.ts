@@ -1,7 +1,7 @@
 import type { ActionQueue } from '../actions/queue.ts';
 import type { AccountScope } from '../scope.ts';
-import { readState } from '../store/state.ts';
-import type { LibraryApi } from './api.ts';
+import { IN_LIST, readState } from '../store/state.ts';
+import type { LibraryApi, LibrarySummary } from './api.ts';
 import { describeItem } from './describe.ts';
 import type { Library } from './library.ts';
 import { viewDays, viewIds, viewTiles } from './views.ts';
@@ -17,8 +17,11 @@ export function libraryClient(
       await library.sync();
     },
     async summary() {
-      const [counts] = await db.all<{ items: number; unreadableRecords: number }>(
-        `SELECT (SELECT count(*) FROM items WHERE place IN ('gallery', 'hidden') AND owned = 1) AS items,
+      const [counts] = await db.all<
+        Pick<LibrarySummary, 'items' | 'hiddenItems' | 'unreadableRecords'>
+      >(
+        `SELECT (SELECT count(*) FROM items WHERE place = 'gallery' AND owned = 1) AS items,
+          (SELECT count(*) FROM items WHERE place = 'hidden' AND owned = 1) AS hiddenItems,
           (SELECT count(*) FROM unreadable_entries) AS unreadableRecords`,
       );
       const syncedAt = await readState<number>(db, 'syncedAt');
@@ -35,6 +38,10 @@ export function libraryClient(
       return items.map((item) =>
         describeItem(item, albums.get(item.id)?.map(({ name }) => name) ?? []),
       );
+    },
+    async own(ids) {
+      const sql = `SELECT id FROM items WHERE id ${IN_LIST} AND +owned = 1`;
+      return (await db.all<{ id: string }>(sql, [JSON.stringify(ids)])).map(({ id }) => id);
     },
     setHidden: (ids, hidden) => actions.submit('changeItems', { ids, patch: { hidden } }),
     setFavourite: (ids, favourite) => actions.submit('changeItems', { ids, patch: { favourite } }),

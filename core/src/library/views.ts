@@ -35,10 +35,11 @@ async function select(db: Database, view: View): Promise<Selection> {
     case 'favourites':
       return { from: `items WHERE place = 'gallery' AND owned = 1 AND favourite = 1`, values: [] };
     case 'trash':
+    case 'hiddenTrash':
       // An item without a date here is waiting to be deleted for ever.
       return {
-        from: `items WHERE place = 'trash' AND owned = 1 AND trashed_at IS NOT NULL`,
-        values: [],
+        from: `items WHERE place = 'trash' AND owned = 1 AND hidden = ? AND trashed_at IS NOT NULL`,
+        values: [Number(view.name === 'hiddenTrash')],
       };
     default:
       return { from: 'items WHERE place = ? AND owned = 1', values: [view.name] };

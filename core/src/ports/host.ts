@@ -1,8 +1,10 @@
 import type { CryptoPort } from '../crypto/port.ts';
 import type { ExportPort } from '../export/port.ts';
+import type { Biometrics } from '../lock/api.ts';
 import type { PicturePort } from '../previews/port.ts';
 import type { Databases } from './database.ts';
 import type { Capacity, Clock, Conditions, KeyValueStore } from './device.ts';
+import type { ModelPort } from './models.ts';
 import type { MediaSource } from './source.ts';
 import type { Transport } from './transport.ts';
 
@@ -24,7 +26,10 @@ export interface Host {
   source: MediaSource;
   pictures: PicturePort;
   exports: ExportPort;
+  models: ModelPort;
   conditions: Conditions;
+  /** Only a phone has them. */
+  biometrics?: Biometrics;
   clock: Clock;
   capacity: Capacity;
 }

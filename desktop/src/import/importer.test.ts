@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '@keepsake/core/account/testing/accounts';
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { sendUploads } from '@keepsake/protocol';
@@ -99,12 +100,14 @@ describe('import', () => {
       temporaryFolder({ 'x/IMG-20240203-WA1.jpg': noise(1), 'x/IMG-20240203-WA1.xmp': 'x' }),
     );
     const [first, second] = [rig.folder(), rig.folder()];
+    await from.client.lock.openVault({ kind: 'password', password: TEST_PASSWORD });
     await exportTo(from, first, { hidden: true });
     expect(await importInto(to, first)).toMatchObject({
       uploaded: 4,
       skipped: [],
       summary: { warnings: [] },
     });
+    await to.client.lock.openVault({ kind: 'password', password: TEST_PASSWORD });
     await exportTo(to, second, { hidden: true });
     const described = (folder: string) =>
       manifestOf(folder)
