@@ -27,6 +27,8 @@ export interface LoopbackParts {
   calls: DesktopCalls;
   subscribe: Engine['subscribe'];
   served: ServedFiles;
+  /** Called when the last window has closed. */
+  onLeft?(): void;
   /** Tried first. The window's preferences belong to its origin, port included. */
   port?: number;
 }
@@ -70,6 +72,7 @@ export async function startLoopback(parts: LoopbackParts): Promise<Loopback> {
   const admission = new Admission();
   const app = Fastify({ forceCloseConnections: true, bodyLimit: 1024 });
   let origin = '';
+  let windows = 0;
   const invite = (): string => `${origin}/#${admission.newTicket()}`;
 
   await app.register(fastifyWebsocket);
@@ -100,7 +103,11 @@ export async function startLoopback(parts: LoopbackParts): Promise<Loopback> {
         if (!admission.accepts(query.token)) return reply.code(403).send();
       },
     },
-    (socket) => connect(socket, parts),
+    (socket) => {
+      connect(socket, parts);
+      windows += 1;
+      socket.on('close', () => --windows === 0 && parts.onLeft?.());
+    },
   );
   app.get(`${SERVED_PATH}*`, { exposeHeadRoute: false }, ({ url, headers }, reply) => {
     const { status, headers: sent, body } = parts.served.reply(url, headers.range ?? null);

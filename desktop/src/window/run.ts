@@ -2,6 +2,7 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { ServedFiles } from '@keepsake/core/ports/served-files';
+import { unlessLocked } from '@keepsake/core/lock/while-locked';
 import { answerCalls } from '@keepsake/core/remote';
 import { withDevice, type Device } from '../cli/device.ts';
 import { CommandError } from '../cli/failure.ts';
@@ -62,10 +63,12 @@ export async function runDesktop({ window }: { window: boolean }): Promise<void>
       served,
       port: instance.lastPort,
       subscribe: engine.subscribe,
+      // A window that is closed cannot say so itself. It fails only with nobody signed in.
+      onLeft: () => void engine.client.lock.leave().catch(() => undefined),
       calls: {
         call: answerCalls(engine.client),
-        list: listDirectory,
-        makeFolder,
+        list: unlessLocked(engine.client, listDirectory),
+        makeFolder: unlessLocked(engine.client, makeFolder),
         ...imports,
         ...shortcutCalls(thisComputer(home, webDir)),
         // The window hears the answer first.

@@ -9,6 +9,7 @@ import { EXIT, UsageError } from '../../cli/failure.ts';
 import { note, printResult, safe } from '../../cli/output.ts';
 import { createProgress, type Progress } from '../../cli/progress.ts';
 import { formatSize } from '../../cli/sizes.ts';
+import { findAlbum, openVault } from '../organise/find.ts';
 import { exitStatus, reportJson, reportLines, whyStopped } from './report.ts';
 
 const POLL_MS = 3000;
@@ -23,6 +24,7 @@ export interface ExportOptions {
   hidden?: boolean;
   recheck?: boolean;
   item?: string[];
+  album?: string;
 }
 
 function showProgress({ engine }: Device, bar: Progress): void {
@@ -63,8 +65,9 @@ async function watch(
       if (LASTING.includes(codeOf(error))) throw error;
     });
     // Another command on this device may have made the change, which then raises no event here.
-    const { items } = await client.library.summary();
-    const isStale = request.what.kind === 'everything' && items !== last.total + last.hiddenLeftOut;
+    const { items, hiddenItems } = await client.library.summary();
+    const isStale =
+      request.what.kind === 'everything' && items + hiddenItems !== last.total + last.hiddenLeftOut;
     const isDue = Date.now() - lastAt >= (last.complete ? AFTER_SUCCESS_MS : AFTER_FAILURE_MS);
     if (signal.aborted || !(changed || isStale || isDue)) continue;
     // An unplugged drive leaves its mount point behind, which must not be filled.
@@ -106,10 +109,13 @@ export async function exportTo(
 
   async function work(device: Device): Promise<ExportReport> {
     const { client, stopped } = device;
+    if (options.hidden) await openVault(client);
     showProgress(device, await createProgress());
     // It fails only once the engine has closed, and then nothing runs.
     stopped.then(() => client.exports.cancel()).catch(() => undefined);
-    if (options.item) await client.library.sync();
+    if (options.item || options.album !== undefined) await client.library.sync();
+    if (options.album !== undefined)
+      request.what = { kind: 'album', albumId: (await findAlbum(client, options.album)).id };
     const first = await client.exports.run(request);
     const isHopeless = first.stopped && [...LASTING, 'no_access'].includes(first.stopped);
     return options.watch && !isHopeless ? watch(device, request, folder, first) : first;
