@@ -6,6 +6,7 @@ import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button, ConfirmHost, EmptyState, Spinner, ToastHost } from './components';
+import { WhileUnlocked } from './components/lock/LockLayout';
 import { errorText } from './i18n';
 import { Navigation } from './navigation/Navigation';
 import { connect } from './platform/engine';
@@ -66,7 +67,9 @@ export default function App(): ReactElement {
           <EngineGate>
             <Connected key={attempt} onRetry={() => setAttempt(attempt + 1)} />
           </EngineGate>
-          <ConfirmHost />
+          <WhileUnlocked>
+            <ConfirmHost />
+          </WhileUnlocked>
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -56,7 +56,7 @@ export async function signUp(server: TestServer, on?: Client): Promise<Client & 
   const client = on ?? (await launch());
   const email = `owner${++accounts}@example.com`;
   await signUpForTest(client, { serverUrl: server.url, email });
-  return { ...client, email };
+  return Object.create(client, { email: { value: email } });
 }
 
 /** Allows access if it was never asked for, and switches one of the device's folders on. */

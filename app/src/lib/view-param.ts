@@ -1,13 +1,13 @@
 import type { View } from '@keepsake/core';
 
 const ALBUM = 'album-';
+const PLAIN = ['favourites', 'hidden', 'trash', 'hiddenTrash'] as const;
 
 /** Carries a `View` in an address. Text that names no view gives the gallery. */
 export const viewParam = {
   stringify: (view: View): string => (view.name === 'album' ? ALBUM + view.albumId : view.name),
   parse(text: string): View {
     if (text.startsWith(ALBUM)) return { name: 'album', albumId: text.slice(ALBUM.length) };
-    if (text === 'favourites' || text === 'hidden' || text === 'trash') return { name: text };
-    return { name: 'gallery' };
+    return { name: PLAIN.find((name) => name === text) ?? 'gallery' };
   },
 };

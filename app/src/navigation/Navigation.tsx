@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LockLayout } from '../components/lock/LockLayout';
 import { useSession } from '../state/engine';
 import { useColors, useScheme } from '../theme';
 import { areas } from './areas';
@@ -22,6 +23,11 @@ const routes: StackRoute[] = [
   { name: 'Tabs', component: Tabs, path: '' },
   ...areas.flatMap((area) => area.screens ?? []),
 ];
+// The tabs keep their place under the app lock, and take their own screens away.
+const outlastingLock = new Set<string>([
+  'Tabs',
+  ...areas.flatMap((area) => (area.outlastsLock && area.screens) || []).map(({ name }) => name),
+]);
 const tabPaths = Object.fromEntries(
   areas.flatMap((area) => area.tabs ?? []).map((tab) => [tab.name, tab.path]),
 );
@@ -70,7 +76,12 @@ export function Navigation(): ReactElement {
             options?.title ? t('pageTitle', { title: options.title }) : t('appName'),
         }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <LockLayout outlasts={outlastingLock.has(route.name)}>{children}</LockLayout>
+          )}
+        >
           {shown.map(({ name, component, options }) => (
             <Stack.Screen
               key={name}
@@ -82,6 +93,8 @@ export function Navigation(): ReactElement {
             />
           ))}
         </Stack.Navigator>
+        {session !== 'signed_out' &&
+          areas.map(({ Watcher }, place) => Watcher && <Watcher key={place} />)}
       </NavigationContainer>
     </AreasContext>
   );

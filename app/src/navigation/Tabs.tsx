@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
+import { WhileUnlocked } from '../components/lock/LockLayout';
 import { useIsWide } from '../theme';
 import { AreasContext } from './areas-context';
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <WhileUnlocked>{children}</WhileUnlocked>}
       tabBar={(bar) => <TabBar {...bar} tabs={tabs} strips={strips} />}
     >
       {tabs.map(({ name, component, label }) => (

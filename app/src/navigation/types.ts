@@ -1,5 +1,5 @@
-import type { SessionState } from '@keepsake/core';
-import type { NavigatorScreenParams, PathConfig } from '@react-navigation/native';
+import type { Album, Handover, Item, SessionState, View } from '@keepsake/core';
+import type { NavigationProp, NavigatorScreenParams, PathConfig } from '@react-navigation/native';
 import type {
   NativeStackNavigationOptions,
   NativeStackScreenProps,
@@ -62,6 +62,32 @@ export interface SelectionAction {
   run(itemIds: string[]): Promise<boolean | void>;
 }
 
+/** To add items, to remove them, or to rename and delete the album. */
+export type AlbumRight = 'add' | 'remove' | 'manage';
+
+/** Where an action is offered. */
+export interface ActionScene {
+  view: View;
+  /** The item on show, in the viewer. */
+  item: Item | undefined;
+  /** The view's album, if it has one. */
+  album: Album | null;
+  /** False outside an album. */
+  may(right: AlbumRight): boolean;
+  handovers: Handover[];
+  navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+}
+
+/** An action as an area declares it, for every grid and the viewer. */
+export interface AreaAction extends Omit<SelectionAction, 'run'> {
+  /** Other people's items are taken out of the selection first. */
+  ownOnly?: boolean;
+  /** The trash offers these and no others. */
+  inTrash?: boolean;
+  offered?(scene: ActionScene): boolean;
+  run(itemIds: string[], scene: ActionScene): Promise<boolean | void>;
+}
+
 export type SettingsSection = 'backup' | 'library' | 'security' | 'account';
 
 /** All that one part of the app adds to the shell. */
@@ -70,7 +96,19 @@ export interface Area {
   tabs?: TabRoute[];
   /** Components that each draw one `SettingsRow`, by the group that they join. */
   settingsRows?: Partial<Record<SettingsSection, ComponentType[]>>;
-  selectionActions?: SelectionAction[];
+  selectionActions?: AreaAction[];
+  /** Components that each draw one `IconButton` in an album's header. */
+  albumButtons?: ComponentType<{ album: Album }>[];
+  /** Components that each draw one `SettingsRow` in an album's menu. `onDone` closes the menu. */
+  albumRows?: ComponentType<{ album: Album; onDone(): void }>[];
+  /** True if the user should not be offered this for the album. */
+  withholds?(right: AlbumRight, album: Album): boolean;
+  /** Drawn above the list of received albums. It returns null when it has nothing to say. */
+  ReceivedNotice?: ComponentType;
+  /** Mounted once while an account is signed in, to follow events. It draws nothing. */
+  Watcher?: ComponentType;
+  /** Its screens show no pictures, and keep what was typed while the app lock covers them. */
+  outlastsLock?: boolean;
   /** Drawn below every tab's content, for work under way. It returns null when idle. */
   Strip?: ComponentType;
 }

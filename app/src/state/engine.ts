@@ -3,6 +3,7 @@ import type {
   Client,
   Engine,
   EventPayloads,
+  LockState,
   SessionState,
   Topic,
 } from '@keepsake/core';
@@ -14,12 +15,14 @@ interface EngineState {
   engine: Engine | null;
   session: SessionState;
   backup: BackupStatus | null;
+  lock: LockState;
 }
 
 const detached: EngineState = {
   engine: null,
   session: { name: 'signed_out', serverUrl: null },
   backup: null,
+  lock: { mode: 'none', autoLockSeconds: 0, locked: false, vaultOpen: false, waitSeconds: 0 },
 };
 
 const useEngineState = create<EngineState>(() => detached);
@@ -31,12 +34,14 @@ const accountOf = (session: SessionState): string | null =>
 export async function attachEngine(engine: Engine): Promise<() => void> {
   async function readSession(): Promise<void> {
     const session = await engine.client.account.session();
+    // Read before any screen mounts, so that none shows for a moment in a locked app.
+    const lock = session.name === 'signed_out' ? detached.lock : await engine.client.lock.state();
     if (accountOf(session) !== accountOf(useEngineState.getState().session)) {
       // Nothing that was read for one account may show under the next.
       queryClient.clear();
       useEngineState.setState({ backup: null });
     }
-    useEngineState.setState({ engine, session });
+    useEngineState.setState({ engine, session, lock });
     if (session.name === 'signed_out') return;
     const backup = await engine.client.backup.status();
     // An event that arrived meanwhile is newer.
@@ -45,6 +50,7 @@ export async function attachEngine(engine: Engine): Promise<() => void> {
 
   const unsubscribe = engine.subscribe((event) => {
     if (event.topic === 'backup') useEngineState.setState({ backup: event.payload });
+    if (event.topic === 'lock') useEngineState.setState({ lock: event.payload });
     // It fails only if the session has changed again, and that change sends its own event.
     if (event.topic === 'session') readSession().catch(() => undefined);
     refreshQueries(event.topic);
@@ -75,6 +81,15 @@ export function useSession(): SessionState {
 /** Part of the backup status, which is null until first read. Renders only when that part changes. */
 export function useBackupStatus<Part>(select: (status: BackupStatus | null) => Part): Part {
   return useEngineState((state) => select(state.backup));
+}
+
+export function useLock<Part>(select: (lock: LockState) => Part): Part {
+  return useEngineState((state) => select(state.lock));
+}
+
+/** Tells the engine that the app is in sight, and resolves once screens know whether it has locked. */
+export async function arrive(): Promise<void> {
+  useEngineState.setState({ lock: await getClient().lock.arrive() });
 }
 
 export function useEngineEvent<T extends Topic>(

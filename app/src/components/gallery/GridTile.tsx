@@ -1,4 +1,5 @@
 import type { Tile } from '@keepsake/core';
+import { daysLeft } from '@keepsake/core/library/trash-days';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
@@ -39,7 +40,10 @@ export const GridTile = memo(function GridTile({
   const selecting = useStore(selection, (state) => state.active);
   const selected = useStore(selection, (state) => state.ids.has(tile.id));
   const [hovered, setHovered] = useState(false);
-  const { t } = useTranslation('gallery');
+  const [now] = useState(Date.now);
+  const { t } = useTranslation(['gallery', 'albums']);
+  const label = t(tile.waiting ? 'tile.waiting' : `tile.${tile.type}`, { name: tile.name });
+  const left = tile.trashedAt === null ? undefined : daysLeft(tile.trashedAt, now);
 
   function choose(event?: GestureResponderEvent): void {
     if (tile.waiting) return toast(t('selection.notYetStored'));
@@ -68,7 +72,7 @@ export const GridTile = memo(function GridTile({
       <Pressable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selecting ? selected : undefined}
-        aria-label={t(tile.waiting ? 'tile.waiting' : `tile.${tile.type}`, { name: tile.name })}
+        aria-label={left === undefined ? label : t('albums:trash.tile', { label, count: left })}
         onPress={press}
         delayLongPress={350}
         onLongPress={() => {
@@ -81,7 +85,7 @@ export const GridTile = memo(function GridTile({
           pressed && styles.pressed,
         ]}
       >
-        <TileFace tile={tile} roomy={metrics.pitch >= ROOM_FOR_WORDS} />
+        <TileFace tile={tile} roomy={metrics.pitch >= ROOM_FOR_WORDS} daysLeft={left} />
       </Pressable>
       {(selecting || hovered) && !tile.waiting && (
         <Pressable aria-hidden tabIndex={-1} onPress={choose} style={styles.tick}>

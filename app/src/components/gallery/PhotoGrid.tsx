@@ -16,10 +16,12 @@ const PINCH_STEP = 1.15;
 
 interface Props extends Omit<Grid, 'metrics'> {
   days: DayCount[];
+  /** Scrolls with the grid, above its first day. */
+  header?: ReactElement;
 }
 
 /** Any view's items by day. Of the items themselves, it reads only those near the screen. */
-export function PhotoGrid({ view, days, selection, onOpen }: Props): ReactElement {
+export function PhotoGrid({ view, days, header, selection, onOpen }: Props): ReactElement {
   const wide = useIsWide();
   const window = useWindowDimensions();
   const { fontScale } = window;
@@ -72,6 +74,7 @@ export function PhotoGrid({ view, days, selection, onOpen }: Props): ReactElemen
                 key={`${metrics.columns} ${metrics.rowHeight} ${metrics.headingHeight}`}
                 ref={list}
                 rows={layout.rows}
+                header={header}
                 bookmark={bookmark}
                 showsScrollBar={!scrubs}
                 onTopRow={(row) => scrubber.current?.follow(row)}

@@ -24,6 +24,7 @@ export interface RowListHandle {
 interface Props {
   rows: Row[];
   bookmark: RefObject<Bookmark | null>;
+  header?: ReactElement;
   showsScrollBar: boolean;
   onTopRow(row: number): void;
   ref: Ref<RowListHandle>;
@@ -50,16 +51,24 @@ const keyOf = (entry: Entry): string => entry.key;
 const kindOf = (entry: Entry): string => entry.kind;
 
 /** Must be mounted afresh whenever the heights of rows change. It returns to `bookmark` then. */
-export function RowList({ rows, bookmark, showsScrollBar, onTopRow, ref }: Props): ReactElement {
+export function RowList({
+  rows,
+  header,
+  bookmark,
+  showsScrollBar,
+  onTopRow,
+  ref,
+}: Props): ReactElement {
   const list = useRef<FlashListRef<Entry>>(null);
   const [measured, setMeasured] = useState(false);
   const [atTop, setAtTop] = useState(!bookmark.current);
   const restored = useRef(false);
 
-  const topOf = (row: number): number => list.current?.getLayout(row)?.y ?? 0;
+  const topOf = (row: number): number =>
+    (list.current?.getLayout(row)?.y ?? 0) + (list.current?.getFirstItemOffset() ?? 0);
   const scrollTo = (offset: number): void =>
     list.current?.scrollToOffset({ offset, animated: false });
-  useImperativeHandle(ref, () => ({ jumpTo: (row) => scrollTo(topOf(row)) }));
+  useImperativeHandle(ref, () => ({ jumpTo: (row) => scrollTo(row > 0 ? topOf(row) : 0) }));
 
   function restore(): void {
     if (!measured || restored.current) return;
@@ -86,6 +95,7 @@ export function RowList({ rows, bookmark, showsScrollBar, onTopRow, ref }: Props
       keyExtractor={keyOf}
       getItemType={kindOf}
       CellRendererComponent={Cell}
+      ListHeaderComponent={header}
       drawDistance={300}
       // At the top, new photos come into view. Further down, they must not move what is on screen.
       maintainVisibleContentPosition={{ disabled: atTop || !restored.current }}

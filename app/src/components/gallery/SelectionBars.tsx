@@ -13,6 +13,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { toastError } from '../Toast';
 import { Touchable } from '../Touchable';
+import { actionWidth } from './action-rows';
 
 interface Props {
   selection: Selection;
@@ -22,9 +23,11 @@ interface Props {
 function ActionButton({
   selection,
   action,
+  among,
 }: {
   selection: Selection;
   action: SelectionAction;
+  among: number;
 }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
@@ -42,30 +45,19 @@ function ActionButton({
       .finally(() => setBusy(false));
   }
 
-  if (wide)
-    return (
-      <Button
-        kind={action.danger ? 'danger' : 'secondary'}
-        icon={action.icon}
-        label={action.label()}
-        busy={busy}
-        disabled={nothing}
-        onPress={run}
-      />
-    );
   return (
     <Touchable
       aria-label={action.label()}
       disabled={nothing || busy}
       onPress={run}
-      style={styles.action}
+      style={[styles.action, !wide && { width: actionWidth(among) }]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors.text} />
       ) : (
         <Icon name={action.icon} size={24} tone={tone} />
       )}
-      <Text variant="caption" bold tone={tone}>
+      <Text variant="caption" bold center tone={tone}>
         {action.label()}
       </Text>
     </Touchable>
@@ -74,7 +66,12 @@ function ActionButton({
 
 function Actions({ selection, actions }: Props): ReactElement[] {
   return actions.map((action) => (
-    <ActionButton key={action.label()} selection={selection} action={action} />
+    <ActionButton
+      key={action.label()}
+      selection={selection}
+      action={action}
+      among={actions.length}
+    />
   ));
 }
 
@@ -115,10 +112,15 @@ export function SelectionFooter(props: Props): ReactElement | null {
 }
 
 const useStyles = themed((colors) => ({
-  footer: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   action: {
-    flex: 1,
-    minHeight: 58,
+    minWidth: 56,
+    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -1,6 +1,7 @@
 import type { Tile } from '@keepsake/core';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../lib/format';
 import { useThumbnail } from '../../lib/library/reads';
@@ -29,8 +30,16 @@ function Mark({ icon, text }: { icon: IconName; text?: string }): ReactElement {
   );
 }
 
+interface Props {
+  tile: Tile;
+  roomy: boolean;
+  /** Only in the trash. */
+  daysLeft?: number;
+}
+
 /** What a square shows: its blur, then its thumbnail, or else its file's name. */
-export function TileFace({ tile, roomy }: { tile: Tile; roomy: boolean }): ReactElement {
+export function TileFace({ tile, roomy, daysLeft }: Props): ReactElement {
+  const { t } = useTranslation('albums');
   const styles = useStyles();
   const found = useThumbnail(tile);
   const [broken, setBroken] = useState<string | null>(null);
@@ -60,7 +69,7 @@ export function TileFace({ tile, roomy }: { tile: Tile; roomy: boolean }): React
       {!!uri && (
         <Image
           source={uri}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={tile.id}
           // A decrypted picture must not reach the disk.
           cachePolicy="memory"
@@ -70,6 +79,9 @@ export function TileFace({ tile, roomy }: { tile: Tile; roomy: boolean }): React
         />
       )}
       <View style={styles.marks}>
+        {daysLeft !== undefined && (
+          <Mark icon="time-outline" text={t('trash.daysLeft', { count: daysLeft })} />
+        )}
         {tile.waiting && <Mark icon="cloud-upload-outline" />}
         {tile.favourite && <Mark icon="heart" />}
         {tile.type === 'live' && <Mark icon={typeIcons.live} />}
@@ -88,7 +100,16 @@ const useStyles = themed(() => ({
     padding: space.sm,
   },
   name: { maxWidth: '100%' },
-  marks: { position: 'absolute', right: space.xs, bottom: space.xs, flexDirection: 'row', gap: 2 },
+  marks: {
+    position: 'absolute',
+    left: space.xs,
+    right: space.xs,
+    bottom: space.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
   mark: {
     height: 21,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SelectionAction } from '../../navigation/types';
 import { space, themed } from '../../theme';
+import { actionWidth } from '../gallery/action-rows';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -24,7 +25,12 @@ export function ActionBar({ actions, itemId, compact }: Props): ReactElement {
         return compact ? (
           <IconButton key={label()} kind="bare" icon={icon} label={label()} onPress={onPress} />
         ) : (
-          <Touchable key={label()} aria-label={label()} onPress={onPress} style={styles.action}>
+          <Touchable
+            key={label()}
+            aria-label={label()}
+            onPress={onPress}
+            style={[styles.action, { width: actionWidth(actions.length) }]}
+          >
             <Icon name={icon} size={24} />
             <Text variant="caption" center maxFontSizeMultiplier={1.3}>
               {label()}
@@ -37,6 +43,6 @@ export function ActionBar({ actions, itemId, compact }: Props): ReactElement {
 }
 
 const useStyles = themed(() => ({
-  bar: { flexDirection: 'row' },
-  action: { flex: 1, minHeight: 58, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: { minHeight: 58, alignItems: 'center', gap: 2, paddingVertical: space.sm },
 }));

@@ -67,7 +67,12 @@ export function useDayIds(
   }).data;
 }
 
-export function useThumbnail({ id, previewId, localUri, waiting }: Tile): string | null {
+export function useThumbnail({
+  id,
+  previewId,
+  localUri,
+  waiting,
+}: Pick<Tile, 'id' | 'previewId' | 'localUri' | 'waiting'>): string | null {
   const { data } = useQuery({
     queryKey: ['thumbnail', id, previewId],
     queryFn: async ({ signal }) => {

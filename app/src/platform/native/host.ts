@@ -3,10 +3,12 @@ import type { Host } from '@keepsake/core/ports/host';
 import Constants from 'expo-constants';
 import { deviceName, modelName } from 'expo-device';
 import { Platform } from 'react-native';
+import { biometrics } from './biometrics';
 import { conditions } from './conditions';
 import { createCrypto } from './crypto';
 import { databases } from './databases';
 import { createExports } from './exports';
+import { createModels } from './models';
 import { createPictures } from './pictures';
 import { secrets } from './secrets';
 import { settings } from './settings';
@@ -40,7 +42,9 @@ export function openPhoneHost(clock: Clock = systemClock): Host {
     source: createSource(settings, clock),
     pictures: createPictures(),
     exports: createExports(),
+    models: createModels(),
     conditions,
+    biometrics,
     clock,
     capacity,
   };

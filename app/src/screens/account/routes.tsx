@@ -80,5 +80,7 @@ export const accountArea: Area = {
       path: 'two-factor/passkeys/:id/remove',
     },
   ],
+  // Setting up two-factor means leaving for the authenticator, and the app may lock meanwhile.
+  outlastsLock: true,
   settingsRows: { security: [TwoFactorRow, AccountSecurityRow] },
 };

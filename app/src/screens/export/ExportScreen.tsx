@@ -1,6 +1,5 @@
 import type { ExportDestination } from '@keepsake/core';
-import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -8,38 +7,31 @@ import {
   Screen,
   SettingsGroup,
   SettingsRow,
-  SwitchRow,
   Text,
   toastError,
 } from '../../components';
+import { useSummary } from '../../lib/library/reads';
+import { useVault } from '../../lib/lock/use-vault';
 import {
   canKeepUpToDate,
   canPickExportFolder,
   pickExportFolder,
 } from '../../platform/export-folder';
 import { getClient } from '../../state/engine';
+import { HiddenSwitch } from './HiddenSwitch';
 import { JobProgress } from './JobProgress';
 import { JobResult } from './JobResult';
 import { dismissJob, isWorthShowing, useExportJobs } from './jobs';
 import { MirrorSwitch } from './MirrorSwitch';
 import { useHandovers } from './use-item-export';
 
-async function countItems(): Promise<{ all: number; hidden: number }> {
-  const { library } = getClient();
-  const [{ items }, days] = await Promise.all([
-    library.summary(),
-    library.days({ name: 'hidden' }),
-  ]);
-  return { all: items, hidden: days.reduce((sum, { count }) => sum + count, 0) };
-}
-
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation('export');
-  const [hidden, setHidden] = useState(false);
-  const counts = useQuery({ queryKey: ['library', 'export-counts'], queryFn: countItems });
+  const hidden = useVault();
+  const counts = useSummary();
   const canDownload = useHandovers()?.includes('download');
   const jobs = useExportJobs().filter(isWorthShowing).reverse();
-  const isEmpty = counts.data?.all === 0;
+  const isEmpty = counts.data?.items === 0 && !hidden;
   const isRunning = jobs.some((job) => job.what === 'everything' && !job.automatic && !job.report);
 
   async function start(to: ExportDestination): Promise<void> {
@@ -92,18 +84,11 @@ export function ExportScreen(): ReactElement {
           <SettingsRow
             icon="images-outline"
             title={t('library')}
-            value={t('items', { count: counts.data.all - (hidden ? 0 : counts.data.hidden) })}
+            value={t('items', {
+              count: counts.data.items + (hidden ? counts.data.hiddenItems : 0),
+            })}
           />
-          {counts.data.hidden > 0 && (
-            <SwitchRow
-              icon="eye-off-outline"
-              title={t('includeHidden')}
-              description={t('includeHiddenHint')}
-              value={hidden}
-              disabled={isRunning}
-              onChange={setHidden}
-            />
-          )}
+          {counts.data.hiddenItems > 0 && <HiddenSwitch on={hidden} disabled={isRunning} />}
         </SettingsGroup>
       )}
       {canKeepUpToDate && <MirrorSwitch hidden={hidden} />}

@@ -1,4 +1,4 @@
-import type { ExportDestination, Handover } from '@keepsake/core';
+import type { ExportDestination, ExportSelection, Handover } from '@keepsake/core';
 import { useQuery } from '@tanstack/react-query';
 import { toast, toastError } from '../../components';
 import { pickExportFolder } from '../../platform/export-folder';
@@ -7,8 +7,6 @@ import { resultSummary } from './words';
 
 export interface ItemExport {
   download(itemIds: string[]): void;
-  /** Null where the device has no share sheet. */
-  share: ((itemId: string) => void) | null;
   /** Null where the device has no photo library. */
   saveToLibrary: ((itemIds: string[]) => void) | null;
 }
@@ -21,33 +19,36 @@ export function useHandovers(): Handover[] | undefined {
 }
 
 /** The banner shows its progress, and stays if anything went wrong. */
-function exportItems(ids: string[], to: ExportDestination): void {
+export function startExport(what: ExportSelection, to: ExportDestination): void {
   getClient()
-    // Whoever can select a hidden item has already been let in to see it.
-    .exports.run({ what: { kind: 'items', ids }, to, hidden: true })
+    // A hidden item can be selected only inside the vault, and the engine checks that it is open.
+    .exports.run({ what, to, hidden: what.kind === 'items' })
     .then((report) => {
       if (report.complete && to.kind !== 'share') toast(resultSummary(report, to));
     }, toastError);
 }
 
 /** A download in a browser, and elsewhere a folder. False if the user chose none. */
-export async function downloadItems(ids: string[]): Promise<boolean> {
+export async function download(what: ExportSelection): Promise<boolean> {
   if ((await getClient().exports.handovers()).includes('download')) {
-    exportItems(ids, { kind: 'download' });
+    startExport(what, { kind: 'download' });
     return true;
   }
   const folder = await pickExportFolder();
-  if (folder) exportItems(ids, { kind: 'folder', ...folder });
+  if (folder) startExport(what, { kind: 'folder', ...folder });
   return folder !== null;
+}
+
+export function downloadItems(ids: string[]): Promise<boolean> {
+  return download({ kind: 'items', ids });
 }
 
 export function useItemExport(): ItemExport {
   const handovers = useHandovers() ?? [];
   return {
     download: (ids) => void downloadItems(ids).catch(toastError),
-    share: handovers.includes('share') ? (id) => exportItems([id], { kind: 'share' }) : null,
     saveToLibrary: handovers.includes('photo-library')
-      ? (ids) => exportItems(ids, { kind: 'photo-library' })
+      ? (ids) => startExport({ kind: 'items', ids }, { kind: 'photo-library' })
       : null,
   };
 }

@@ -1,6 +1,6 @@
 import type { Tile, View as LibraryView } from '@keepsake/core';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -12,11 +12,13 @@ import { EmptyGallery } from '../../components/gallery/EmptyGallery';
 import { GalleryHeader } from '../../components/gallery/GalleryHeader';
 import { PhotoGrid } from '../../components/gallery/PhotoGrid';
 import { SelectionFooter, SelectionHeader } from '../../components/gallery/SelectionBars';
+import { MemoryCarousel } from '../../components/memories/MemoryCarousel';
 import { useBackUpOnce } from '../../lib/backup/use-back-up-once';
 import { onDismiss } from '../../lib/dismiss';
 import { useDays, useSummary } from '../../lib/library/reads';
 import { createSelection } from '../../lib/library/selection';
-import { AreasContext } from '../../navigation/areas-context';
+import { useSelectionActions } from '../../lib/library/use-selection-actions';
+import { useMemories } from '../../lib/memories';
 import { canPick, pickFiles } from '../../platform/picker';
 import { useBackupStatus } from '../../state/engine';
 import { usePreferences } from '../../state/preferences';
@@ -51,9 +53,11 @@ export default function GalleryScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const days = useDays(view);
+  // The grid comes first: in a large library these take a moment.
+  const memories = useMemories(days.isSuccess);
   const [selection] = useState(() => createSelection(view));
   const selecting = useStore(selection, (state) => state.active);
-  const actions = useContext(AreasContext).flatMap((area) => area.selectionActions ?? []);
+  const actions = useSelectionActions(view);
   const backUpOnce = useBackUpOnce();
   useFirstSetUp();
 
@@ -95,7 +99,13 @@ export default function GalleryScreen(): ReactElement {
       {!days.data && <Unread query={days} />}
       {days.data &&
         (filled ? (
-          <PhotoGrid view={view} days={days.data} selection={selection} onOpen={open} />
+          <PhotoGrid
+            view={view}
+            days={days.data}
+            header={memories?.length ? <MemoryCarousel memories={memories} /> : undefined}
+            selection={selection}
+            onOpen={open}
+          />
         ) : (
           <EmptyGallery onAdd={pick} />
         ))}

@@ -25,6 +25,7 @@ export const galleryArea: Area = {
       icon: 'trash-outline',
       label: () => i18n.t('gallery:delete.action'),
       danger: true,
+      ownOnly: true,
       run: deleteItems,
     },
   ],

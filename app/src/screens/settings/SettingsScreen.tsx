@@ -2,20 +2,13 @@ import Constants from 'expo-constants';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Pills,
-  Screen,
-  SettingsGroup,
-  SettingsRow,
-  Text,
-  confirm,
-  toastError,
-} from '../../components';
+import { Pills, Screen, SettingsGroup, SettingsRow, Text, toastError } from '../../components';
 import { AttentionBanner } from '../../components/backup/AttentionBanner';
 import { StorageBar } from '../../components/settings/StorageBar';
+import { signOut } from '../../lib/account/sign-out';
 import { AreasContext } from '../../navigation/areas-context';
 import type { SettingsSection } from '../../navigation/types';
-import { getClient, useSession } from '../../state/engine';
+import { useSession } from '../../state/engine';
 import { usePreferences, type Appearance } from '../../state/preferences';
 
 const sections: SettingsSection[] = ['backup', 'library', 'security', 'account'];
@@ -23,27 +16,6 @@ const appearances: Appearance[] = ['system', 'light', 'dark'];
 
 function SignOutRow(): ReactElement {
   const { t } = useTranslation('settings');
-
-  async function signOut(): Promise<void> {
-    const { account, backup } = getClient();
-    const { pending, failed } = await backup.status();
-    const count = pending + failed;
-    const question = count
-      ? {
-          title: t('signOut.waitingTitle', { count }),
-          message: t('signOut.waitingMessage'),
-          confirmLabel: t('signOut.anyway'),
-        }
-      : {
-          title: t('signOut.title'),
-          message: t('signOut.message'),
-          confirmLabel: t('signOut.action'),
-        };
-    if (!(await confirm({ ...question, danger: true }))) return;
-    await account.logOut();
-    usePreferences.setState({ setUpOffered: false });
-  }
-
   return (
     <SettingsRow
       danger

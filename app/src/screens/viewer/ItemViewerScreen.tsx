@@ -1,3 +1,4 @@
+import { isInVault } from '@keepsake/core/lock/vault-views';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
@@ -5,6 +6,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Spinner, toastError } from '../../components';
+import { VaultGate } from '../../components/lock/VaultGate';
 import { Bars } from '../../components/viewer/Bars';
 import { useDeskInput } from '../../components/viewer/desk-input';
 import { InfoSheet } from '../../components/viewer/InfoSheet';
@@ -38,7 +40,7 @@ function Viewer({ navigation, route }: ScreenProps<'ItemViewer'>): ReactElement 
     queryFn: () => getClient().library.items(id ? [id] : []),
     select: ([first]) => first,
   });
-  const actions = useItemActions(item);
+  const actions = useItemActions(view, item);
   const { download } = useItemExport();
   const zoom = useZoom(id, item);
   const [barsShown, setBarsShown] = useState(true);
@@ -133,13 +135,14 @@ function Viewer({ navigation, route }: ScreenProps<'ItemViewer'>): ReactElement 
 
 export default function ItemViewerScreen(props: ScreenProps<'ItemViewer'>): ReactElement {
   useBlockScreenshots();
-  return (
+  const viewer = (
     <ForcedScheme value="dark">
       <View role="main" style={styles.screen}>
         <Viewer {...props} />
       </View>
     </ForcedScheme>
   );
+  return isInVault(props.route.params.view) ? <VaultGate>{viewer}</VaultGate> : viewer;
 }
 
 const styles = StyleSheet.create({

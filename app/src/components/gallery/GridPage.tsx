@@ -1,0 +1,91 @@
+import type { Tile, View as LibraryView } from '@keepsake/core';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Header, IconButton, Unread } from '..';
+import { onDismiss } from '../../lib/dismiss';
+import { useDays } from '../../lib/library/reads';
+import { createSelection } from '../../lib/library/selection';
+import { useSelectionActions } from '../../lib/library/use-selection-actions';
+import { ExportBanner } from '../../screens/export/ExportBanner';
+import { space, themed } from '../../theme';
+import { PhotoGrid } from './PhotoGrid';
+import { SelectionFooter, SelectionHeader } from './SelectionBars';
+
+interface Props {
+  /** It must stay the same object from one render to the next. */
+  view: LibraryView;
+  title: string;
+  actions?: ReactNode;
+  /** Between the header and the grid, while there are items. */
+  note?: ReactNode;
+  empty: ReactNode;
+}
+
+/** A whole page for one view: its grid, with selection and the way into the viewer. */
+export function GridPage({ view, title, actions, note, empty }: Props): ReactElement {
+  const { t } = useTranslation(['common', 'gallery']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const days = useDays(view);
+  const [selection] = useState(() => createSelection(view));
+  const selecting = useStore(selection, (state) => state.active);
+  const selectionActions = useSelectionActions(view);
+  const { begin, end } = selection.getState();
+  const filled = !!days.data?.length;
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useFocusEffect(useCallback(() => (selecting ? onDismiss(end) : undefined), [selecting, end]));
+  const open = useCallback(
+    (tile: Tile, index: number) =>
+      navigation.navigate('ItemViewer', { view, itemId: tile.id, index }),
+    [navigation, view],
+  );
+
+  return (
+    <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.page}>
+      {selecting ? (
+        <SelectionHeader selection={selection} actions={selectionActions} />
+      ) : (
+        <Header
+          title={title}
+          leading={<IconButton icon="chevron-back" label={t('back')} onPress={navigation.goBack} />}
+          actions={
+            <>
+              {filled && (
+                <IconButton
+                  icon="checkmark-circle-outline"
+                  label={t('gallery:selection.begin')}
+                  onPress={begin}
+                />
+              )}
+              {actions}
+            </>
+          }
+        />
+      )}
+      {filled && note && <View style={styles.note}>{note}</View>}
+      {!days.data && <Unread query={days} />}
+      {days.data &&
+        (filled ? (
+          <PhotoGrid view={view} days={days.data} selection={selection} onOpen={open} />
+        ) : (
+          empty
+        ))}
+      <ExportBanner />
+      {selecting ? (
+        <SelectionFooter selection={selection} actions={selectionActions} />
+      ) : (
+        <SafeAreaView edges={['bottom']} />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  note: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));

@@ -1,0 +1,68 @@
+import { useEventListener } from 'expo';
+import { useAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { VideoView, type VideoPlayer } from 'expo-video';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePlayback } from '../viewer/use-playback';
+
+const LONGEST_SECONDS = 20;
+const DRIFT_SECONDS = 0.3;
+
+interface Props {
+  url: string;
+  playing: boolean;
+  muted: boolean;
+  onEnd(): void;
+  onFail(): void;
+}
+
+function prepare(picture: VideoPlayer): void {
+  picture.muted = true;
+  picture.timeUpdateEventInterval = 1;
+}
+
+/** Keeps the soundtrack with the picture, which may have waited for its download. */
+function follow(sound: AudioPlayer, seconds: number): void {
+  if (sound.isLoaded && Math.abs(sound.currentTime - seconds) > DRIFT_SECONDS)
+    sound.seekTo(seconds).catch(() => undefined);
+}
+
+/** The start of a video in a story: the picture, silent, with its soundtrack on the audio player. */
+export function Clip({ url, playing, muted, onEnd, onFail }: Props): ReactElement {
+  const { playback, state, view } = usePlayback(url, 'video');
+  const sound = useAudioPlayer(url);
+  const runs = playing && state === 'ready';
+  const fail = useEffectEvent(onFail);
+
+  useEffect(() => {
+    prepare(playback.player);
+    if (runs) playback.play();
+    else playback.pause();
+  }, [playback, runs]);
+  useEffect(() => (runs && !muted ? sound.play() : sound.pause()), [sound, runs, muted]);
+  useEffect(() => {
+    if (state === 'unplayable' || state === 'stopped') fail();
+  }, [state]);
+  useEventListener(playback.player, 'playToEnd', onEnd);
+  useEventListener(playback.player, 'timeUpdate', ({ currentTime }) => {
+    if (currentTime >= LONGEST_SECONDS) onEnd();
+    else if (runs && !muted) follow(sound, currentTime);
+  });
+
+  return (
+    <VideoView
+      ref={view}
+      player={playback.player}
+      nativeControls={false}
+      contentFit="contain"
+      playsInline
+      allowsVideoFrameAnalysis={false}
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { position: 'absolute', width: '100%', height: '100%' },
+});

@@ -1,0 +1,43 @@
+import type { Memory } from '@keepsake/core';
+import { useQuery } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { i18n } from '../i18n';
+import { getClient } from '../state/engine';
+
+export type MemoryName = Omit<Memory, 'cover'>;
+
+export function useMemories(enabled: boolean): Memory[] | undefined {
+  return useQuery({
+    queryKey: ['library', 'memories'],
+    queryFn: () => getClient().memories.list(dayjs().format('YYYY-MM-DD')),
+    enabled,
+    // It may be another day by then.
+    refetchOnWindowFocus: true,
+  }).data;
+}
+
+export function memoryWords({ kind, from, to, yearsAgo }: MemoryName): {
+  title: string;
+  when: string;
+  albumName: string;
+} {
+  const t = i18n.getFixedT(null, 'memories');
+  const [first, last] = [dayjs(from), dayjs(to)];
+  const end = last.format(t('format.year'));
+  const start = first.format(
+    t(
+      first.isSame(last, 'month')
+        ? 'format.day'
+        : first.isSame(last, 'year')
+          ? 'format.month'
+          : 'format.year',
+    ),
+  );
+  const dates = from === to ? end : t('span', { start, end });
+  const title = t(kind === 'occasion' && from !== to ? 'title.days' : `title.${kind}`);
+  return {
+    title,
+    when: kind === 'onThisDay' ? t('yearsAgo', { count: yearsAgo ?? 1 }) : dates,
+    albumName: kind === 'onThisDay' ? dates : t('named', { title, when: dates }),
+  };
+}

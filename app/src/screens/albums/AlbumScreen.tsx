@@ -1,0 +1,152 @@
+import type { Album, View } from '@keepsake/core';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  SettingsGroup,
+  SettingsRow,
+  Sheet,
+  Unread,
+  confirm,
+  toastError,
+} from '../../components';
+import { NameForm } from '../../components/albums/NameForm';
+import { GridPage } from '../../components/gallery/GridPage';
+import { useAlbum, useAlbumRights } from '../../lib/albums/reads';
+import { AreasContext } from '../../navigation/areas-context';
+import type { ScreenProps } from '../../navigation/types';
+import { getClient } from '../../state/engine';
+import { download } from '../export/use-item-export';
+
+function AlbumMenu({ album, onAdd }: { album: Album; onAdd?(): void }): ReactElement {
+  const { t } = useTranslation('albums');
+  const navigation = useNavigation();
+  const rows = useContext(AreasContext).flatMap((area) => area.albumRows ?? []);
+  const mayManage = useAlbumRights()('manage', album);
+  const [shown, setShown] = useState<'menu' | 'rename' | null>(null);
+  const close = (): void => setShown(null);
+
+  async function rename(name: string): Promise<void> {
+    await getClient().albums.rename(album.id, name);
+    close();
+  }
+
+  async function exportAll(): Promise<void> {
+    await download({ kind: 'album', albumId: album.id });
+    close();
+  }
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: t('delete.title', { name: album.name }),
+      message: t(album.access === 'shared' ? 'delete.sharedMessage' : 'delete.message'),
+      confirmLabel: t('delete.confirm'),
+      danger: true,
+    });
+    if (!agreed) return;
+    close();
+    navigation.goBack();
+    await getClient().albums.delete(album.id);
+  }
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('more')} onPress={() => setShown('menu')} />
+      <Sheet visible={shown !== null} title={album.name} onClose={close}>
+        {shown === 'rename' ? (
+          <NameForm name={album.name} action={t('rename')} onSubmit={rename} />
+        ) : (
+          <SettingsGroup>
+            {onAdd && (
+              <SettingsRow
+                icon="add"
+                title={t('addItems')}
+                onPress={() => {
+                  close();
+                  onAdd();
+                }}
+              />
+            )}
+            {rows.map((Row, place) => (
+              <Row key={place} album={album} onDone={close} />
+            ))}
+            {mayManage && (
+              <SettingsRow
+                icon="pencil-outline"
+                title={t('rename')}
+                onPress={() => setShown('rename')}
+              />
+            )}
+            <SettingsRow
+              icon="download-outline"
+              title={t('export')}
+              disabled={album.count === 0}
+              onPress={() => void exportAll().catch(toastError)}
+            />
+            {mayManage && (
+              <SettingsRow
+                danger
+                icon="trash-outline"
+                title={t('delete.action')}
+                onPress={() => void remove().catch(toastError)}
+              />
+            )}
+          </SettingsGroup>
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+export default function AlbumScreen({ navigation, route }: ScreenProps<'Album'>): ReactElement {
+  const { t } = useTranslation('albums');
+  const { albumId } = route.params;
+  const view = useMemo((): View => ({ name: 'album', albumId }), [albumId]);
+  const query = useAlbum(albumId);
+  const album = query.data;
+  const allows = useAlbumRights();
+  const buttons = useContext(AreasContext).flatMap((area) => area.albumButtons ?? []);
+
+  if (!album)
+    return (
+      <Screen title={t('album')}>
+        {album === null ? (
+          <EmptyState icon="albums-outline" title={t('gone.title')} message={t('gone.message')} />
+        ) : (
+          <Unread query={query} />
+        )}
+      </Screen>
+    );
+
+  const add = allows('add', album)
+    ? () => navigation.navigate('PickItems', { albumId })
+    : undefined;
+  return (
+    <GridPage
+      key={albumId}
+      view={view}
+      title={album.name}
+      actions={
+        <>
+          {buttons.map((AlbumButton, place) => (
+            <AlbumButton key={place} album={album} />
+          ))}
+          <AlbumMenu album={album} onAdd={add} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="images-outline"
+          title={t('empty.title')}
+          message={t(add ? 'empty.message' : 'empty.othersMessage')}
+        >
+          {add && <Button label={t('addItems')} onPress={add} />}
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,145 @@
+import type { Album } from '@keepsake/core';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useContext, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  Icon,
+  IconButton,
+  Pills,
+  Screen,
+  Sheet,
+  Text,
+  Touchable,
+  Unread,
+  type IconName,
+} from '../../components';
+import { AlbumList } from '../../components/albums/AlbumList';
+import { NameForm } from '../../components/albums/NameForm';
+import { useAlbums } from '../../lib/albums/reads';
+import { AreasContext } from '../../navigation/areas-context';
+import { getClient } from '../../state/engine';
+import { radius, space, themed } from '../../theme';
+
+const FILTERS = ['mine', 'shared', 'received'] as const;
+type Filter = (typeof FILTERS)[number];
+
+/** An album that the user shares is still theirs, so it is under both Mine and Shared. */
+const listed: Record<Filter, Album['access'][]> = {
+  mine: ['private', 'shared'],
+  shared: ['shared'],
+  received: ['received'],
+};
+
+function Shortcut(props: { icon: IconName; label: string; onPress(): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={props.label} onPress={props.onPress} style={styles.shortcut}>
+      <Icon name={props.icon} size={24} tone="secondary" />
+      <Text variant="footnote" bold center>
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Shortcuts(): ReactElement {
+  const { t } = useTranslation(['albums', 'lock']);
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  return (
+    <View style={styles.shortcuts}>
+      <Shortcut
+        icon="heart-outline"
+        label={t('favourites.title')}
+        onPress={() => navigate('Favourites')}
+      />
+      <Shortcut
+        icon="eye-off-outline"
+        label={t('lock:vault.title')}
+        onPress={() => navigate('Vault')}
+      />
+      <Shortcut icon="trash-outline" label={t('trash.title')} onPress={() => navigate('Trash')} />
+    </View>
+  );
+}
+
+export default function AlbumsScreen(): ReactElement {
+  const { t } = useTranslation('albums');
+  const navigation = useNavigation();
+  const areas = useContext(AreasContext);
+  const albums = useAlbums();
+  const [filter, setFilter] = useState<Filter>('mine');
+  const [creating, setCreating] = useState(false);
+  // A browser takes a covered screen out of the layout, where FlashList would measure rows as empty.
+  const laidOut = useIsFocused() || Platform.OS !== 'web';
+  const open = (albumId: string): void => navigation.navigate('Album', { albumId });
+
+  async function create(name: string): Promise<void> {
+    const id = await getClient().albums.create(name);
+    setCreating(false);
+    setFilter('mine');
+    open(id);
+  }
+
+  const header = (
+    <>
+      <Shortcuts />
+      <Pills
+        label={t('filter.label')}
+        options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      {filter === 'received' &&
+        areas.map(({ ReceivedNotice }, place) => ReceivedNotice && <ReceivedNotice key={place} />)}
+    </>
+  );
+  const empty = albums.data ? (
+    <EmptyState
+      icon={filter === 'mine' ? 'albums-outline' : 'people-outline'}
+      title={t(`none.${filter}.title`)}
+      message={t(`none.${filter}.message`)}
+    >
+      {filter === 'mine' && <Button label={t('createFirst')} onPress={() => setCreating(true)} />}
+    </EmptyState>
+  ) : (
+    <Unread query={albums} />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={<IconButton icon="add" label={t('create')} onPress={() => setCreating(true)} />}
+    >
+      {laidOut && (
+        <AlbumList
+          albums={albums.data?.filter(({ access }) => listed[filter].includes(access)) ?? []}
+          header={header}
+          empty={empty}
+          onChoose={({ id }) => open(id)}
+        />
+      )}
+      <Sheet visible={creating} title={t('new')} onClose={() => setCreating(false)}>
+        <NameForm action={t('createAction')} onSubmit={create} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  shortcuts: { flexDirection: 'row', gap: space.sm },
+  shortcut: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.lg,
+    backgroundColor: colors.card,
+  },
+}));
