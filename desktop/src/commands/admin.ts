@@ -5,6 +5,7 @@ import { EXIT, UsageError } from '../cli/failure.ts';
 import { counted, note, printResult, safe } from '../cli/output.ts';
 import { formatSize } from '../cli/sizes.ts';
 import { describePlan } from './plans/describe.ts';
+import { addModelsCommand } from './search-models.ts';
 import { addStorageFlags, nameTheSetting, parseSize, settingsFrom } from './serve/flags.ts';
 
 type Action = (admin: Admin, command: Command) => Promise<void>;
@@ -195,4 +196,5 @@ export function register(program: Command): void {
   addPlanCommands(admin);
   addStorageCommands(admin);
   addRecoveryCommands(admin);
+  addModelsCommand(admin);
 }

@@ -28,7 +28,7 @@ export async function readQuota(db: Db, accountId: string): Promise<QuotaRow> {
 }
 
 /** In a family, these are the whole family's figures. */
-async function pooledUsage(db: Db, settings: QuotaSettings, quota: QuotaRow): Promise<Usage> {
+async function usageOf(db: Db, settings: QuotaSettings, quota: QuotaRow): Promise<Usage> {
   const pool = await poolOf(db, quota);
   return {
     usedBytes: pool.sharers.reduce((sum, row) => sum + row.used_bytes, 0),
@@ -42,13 +42,13 @@ export async function readUsage(
   settings: QuotaSettings,
   accountId: string,
 ): Promise<Usage> {
-  return pooledUsage(db, settings, await readQuota(db, accountId));
+  return usageOf(db, settings, await readQuota(db, accountId));
 }
 
 /** For a write inside `withAccount` that takes up room: nobody in the family can take it first. */
 export async function holdUsage(tx: Db, settings: QuotaSettings, quota: QuotaRow): Promise<Usage> {
   await holdFamily(tx, quota.family_id);
-  return pooledUsage(tx, settings, quota);
+  return usageOf(tx, settings, quota);
 }
 
 /** Locks the account's quota row until the commit. */
@@ -123,9 +123,4 @@ export function totalPreviews(files: { kind: string; size: number }[]): number {
 
 export function totalCharged(files: { kind: string; size: number }[]): number {
   return files.reduce((sum, file) => sum + chargedBytes(file), 0);
-}
-
-export function usageOf(row: QuotaRow, { freeQuotaBytes }: QuotaSettings): Usage {
-  const quotaBytes = row.quota_bytes ?? freeQuotaBytes;
-  return { usedBytes: row.used_bytes, reservedBytes: row.reserved_bytes, quotaBytes };
 }

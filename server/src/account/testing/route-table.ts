@@ -1,6 +1,7 @@
 import * as api from '@keepsake/protocol';
 import type { InputOf, Route } from '@keepsake/protocol';
 import { expect } from 'vitest';
+import { PLAN_ROWS } from '../../family/testing/route-rows.ts';
 import { newId } from '../secrets.ts';
 import { newPasswordLock, newPhraseLock, random } from './person.ts';
 import type { Owned } from './world.ts';
@@ -107,6 +108,8 @@ export const ROUTE_TABLE: Row[] = [
     ({ documentId }) => ({ id: documentId, replaces: 1, revision: 2, record: random() }),
     'conflict',
   ),
+
+  ...PLAN_ROWS,
 ];
 
 /** Addresses outside the API. None knows of accounts. */
