@@ -1,6 +1,7 @@
 import type { AccountApi } from './account/api.ts';
 import type { AlbumsApi } from './albums/api.ts';
 import type { BackupApi } from './backup/api.ts';
+import type { CommentsApi } from './comments/api.ts';
 import type { ClientEvent } from './events.ts';
 import type { ExportApi } from './export/api.ts';
 import type { LibraryApi } from './library/api.ts';
@@ -8,6 +9,7 @@ import type { LockApi } from './lock/api.ts';
 import type { MemoriesApi } from './memories/api.ts';
 import type { BillingService, FamilyApi } from './plans/api.ts';
 import type { MediaApi } from './previews/api.ts';
+import type { SharingApi } from './sharing/api.ts';
 import type { VerifyApi } from './verify/api.ts';
 
 /** The calls that need a signed-in account. Without one they throw `signed_out`. */
@@ -18,6 +20,8 @@ export interface SignedInClient {
   media: MediaApi;
   exports: ExportApi;
   verify: VerifyApi;
+  comments: CommentsApi;
+  sharing: SharingApi;
   lock: LockApi;
   memories: MemoriesApi;
   billing: BillingService;

@@ -4,6 +4,7 @@ import { albumsClient } from './albums/client.ts';
 import { Backup } from './backup/backup.ts';
 import { backupClient } from './backup/client.ts';
 import type { EngineOptions, SignedInClient } from './client.ts';
+import { openComments } from './comments/index.ts';
 import { openExports } from './export/index.ts';
 import { libraryClient } from './library/client.ts';
 import { handleItemActions } from './library/item-actions.ts';
@@ -15,6 +16,7 @@ import { familyClient } from './plans/family.ts';
 import { localBilling } from './plans/local-billing.ts';
 import { openPreviews } from './previews/index.ts';
 import type { AccountScope } from './scope.ts';
+import { sharingClient } from './sharing/client.ts';
 import { FileReader } from './transfer/file-reader.ts';
 import { Uploader } from './transfer/uploader.ts';
 import { verifyClient } from './verify/index.ts';
@@ -34,6 +36,7 @@ export async function openFeatures(
   const actions = new ActionQueue(scope, automatic);
   handleItemActions(actions, library);
   handleAlbumActions(actions, scope.db, library);
+  const comments = openComments(scope, library, actions);
   const reader = new FileReader(scope, library);
   const uploader = new Uploader(scope, library);
   const backupParts = { scope, library, uploader, automatic };
@@ -54,6 +57,8 @@ export async function openFeatures(
       media: previews.api,
       exports: exports.api,
       verify: verifyClient({ scope, library, reader, backup }),
+      comments,
+      sharing: sharingClient(scope, library, actions),
       lock: lock.api,
       memories: memoriesClient(scope),
       billing: localBilling(scope, library),

@@ -14,3 +14,5 @@ export type * from './plans/api.ts';
 export type * from './memories/api.ts';
 export type * from './lock/api.ts';
 export type * from './links/api.ts';
+export type * from './sharing/api.ts';
+export type * from './comments/api.ts';

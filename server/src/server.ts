@@ -23,6 +23,7 @@ import { canPurchase } from './plans/catalogue.ts';
 import { registerPlanRoutes } from './plans/routes.ts';
 import { openServices, type Overrides, type Services } from './services.ts';
 import { SettingError, parseSettings, type Settings, type SettingsInput } from './settings.ts';
+import { registerSharingRoutes } from './sharing/routes.ts';
 import { abandonAllDrafts } from './storage/objects.ts';
 import { registerTransferRoutes } from './transfer/routes.ts';
 
@@ -69,6 +70,7 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
   registerDocumentRoutes(router, services);
   registerPlanRoutes(router, services);
   registerLinkRoutes(router, services);
+  registerSharingRoutes(router, services);
 
   let document: object | undefined;
   app.get('/api/openapi.json', () => (document ??= openApiDocument(router.routes, API_VERSION)));

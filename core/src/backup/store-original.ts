@@ -5,6 +5,7 @@ import { patched } from '../library/patch.ts';
 import { stemOf } from '../library/stored-item.ts';
 import type { MediaFacts } from '../media/facts.ts';
 import { couldBeLiveHalf } from '../media/live-pair.ts';
+import { forPartner } from '../sharing/membership.ts';
 import type { Attempt, BackupTools } from './attempt.ts';
 import { repair } from './repair.ts';
 import type { SourceContent } from './source-content.ts';
@@ -63,7 +64,7 @@ export async function storeOriginal(
   facts: MediaFacts,
   record: ItemRecord,
 ): Promise<Placed> {
-  const { scope, uploader, known, locks } = tools;
+  const { scope, library, uploader, known, locks } = tools;
   const { name, size, modifiedAt } = content.file;
 
   async function existing(contentHash: string): Promise<Placed | null> {
@@ -93,7 +94,9 @@ export async function storeOriginal(
     const half = couldBeLiveHalf(facts) ? await known.otherHalf({ name, facts }) : null;
     const itemId = half?.id ?? orderedId(scope.host.crypto.sodium, scope.host.clock.now());
     const role = half && facts.kind === 'video' ? 'motion' : 'original';
-    const start = half ? undefined : { revision: 1, record };
+    const start = half
+      ? undefined
+      : { revision: 1, record: forPartner(record, library.collections.ownPartner()) };
     const commit = await uploader.commit(
       sealed,
       { role, name, modifiedAt, facts },
