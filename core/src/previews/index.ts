@@ -12,6 +12,8 @@ const RETRY_MS = 60_000;
 
 export interface Previews {
   api: MediaApi;
+  /** An item's thumbnail as a JPEG, or null. A download obeys backup's network rule. */
+  thumbnailBytes(itemId: string): Promise<Uint8Array | null>;
   /** Ends every URL and forgets all decrypted bytes, as locking the app must. */
   conceal(): Promise<void>;
   close(): Promise<void>;
@@ -65,6 +67,10 @@ export async function openPreviews(services: PreviewServices): Promise<Previews>
   await conceal();
   if (automatic) await thumbnails.cache.dropOrphans();
   const stopDraining = automatic ? keepDraining(services, queue) : undefined;
+  const stopWatching = scope.events.on(
+    'withdrawn',
+    ({ fileIds }) => void thumbnails.forget(fileIds).catch(() => undefined),
+  );
 
   return {
     api: {
@@ -78,9 +84,11 @@ export async function openPreviews(services: PreviewServices): Promise<Previews>
       sampleBytes: (itemId) => viewing.sampleBytes(itemId),
       makePreviews: () => queue.report(),
     },
+    thumbnailBytes: (itemId) => thumbnails.bytes(itemId, services.uploader.rule),
     conceal,
     async close() {
       stopDraining?.();
+      stopWatching();
       await queue.close();
       await conceal();
     },

@@ -2,6 +2,7 @@ import { MAX_PREVIEW_BYTES, codeOf } from '@keepsake/protocol';
 import { LRUCache } from 'lru-cache';
 import type { RunJob } from '../crypto/port.ts';
 import { partsOf, type StoredFile } from '../library/stored-item.ts';
+import type { NetworkRule } from '../transfer/network-rule.ts';
 import { throwIfCancelled } from './deadline.ts';
 import type { MediaUrl } from './port.ts';
 import type { PreviewServices } from './services.ts';
@@ -28,9 +29,8 @@ export class Thumbnails {
   }
 
   async url(itemId: string): Promise<string | null> {
-    const item = await this.services.library.store.item(itemId);
-    const file = item && partsOf(item.files)?.preview;
-    if (!file || file.record.size > MAX_PREVIEW_BYTES) return null;
+    const file = await this.fileOf(itemId);
+    if (!file) return null;
     const shown = this.urls.get(file.id) ?? this.show(file);
     this.urls.set(file.id, shown);
     try {
@@ -43,21 +43,43 @@ export class Thumbnails {
     }
   }
 
+  /** For background work, which `rule` holds back if the thumbnail has to be downloaded. */
+  async bytes(itemId: string, rule: NetworkRule): Promise<Uint8Array | null> {
+    const file = await this.fileOf(itemId);
+    if (!file) return null;
+    return (await this.cached(file)) ?? rule.check().then(() => this.download(file));
+  }
+
   /** Caches a thumbnail that this device has just made, so that it shows offline without a download. */
   async keep(file: StoredFile, jpeg: Uint8Array): Promise<void> {
     const { bytes } = await this.services.scope.host.crypto.sealRun(this.job(file, jpeg));
     await this.cache.put(file.id, bytes);
   }
 
+  /** For items that are no longer shared with this account. */
+  forget(fileIds: string[]): Promise<void> {
+    for (const id of fileIds) this.urls.delete(id);
+    return this.cache.forget(fileIds);
+  }
+
   releaseAll(): void {
     this.urls.clear();
   }
 
+  private async fileOf(itemId: string): Promise<StoredFile | null> {
+    const item = await this.services.library.store.item(itemId);
+    const file = item && partsOf(item.files)?.preview;
+    return file && file.record.size <= MAX_PREVIEW_BYTES ? file : null;
+  }
+
+  private async cached(file: StoredFile): Promise<Uint8Array | null> {
+    const sealed = await this.cache.get(file.id);
+    return sealed && (await this.services.scope.host.crypto.openRun(this.job(file, sealed))).bytes;
+  }
+
   private async show(file: StoredFile): Promise<MediaUrl> {
     const { host, signal } = this.services.scope;
-    const cached = await this.cache.get(file.id);
-    const opened = cached && (await host.crypto.openRun(this.job(file, cached)));
-    const jpeg = opened?.bytes ?? (await this.download(file));
+    const jpeg = (await this.cached(file)) ?? (await this.download(file));
     throwIfCancelled(signal);
     return host.pictures.showThumbnail(jpeg);
   }

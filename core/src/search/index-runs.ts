@@ -1,0 +1,151 @@
+import { KeepsakeError, codeOf } from '@keepsake/protocol';
+import type { PackName } from '@keepsake/protocol/models';
+import { coalesce } from '../flow/coalesce.ts';
+import type { ModelDownloads } from '../models/downloads.ts';
+import { throwIfCancelled } from '../previews/deadline.ts';
+import type { BackupLink } from '../previews/services.ts';
+import type { AccountScope } from '../scope.ts';
+import { readState, stateWrite } from '../store/state.ts';
+import type { NetworkRule } from '../transfer/network-rule.ts';
+import { ALL_MODEL_BYTES, type IndexPhase, type SearchStatus } from './api.ts';
+import type { Indexer } from './indexer.ts';
+
+const ENABLED = 'search/enabled';
+const RETRY_MS = 60_000;
+
+export interface RunParts {
+  scope: AccountScope;
+  backup: Pick<BackupLink, 'isBusy' | 'whenIdle'>;
+  rule: NetworkRule;
+  downloads: ModelDownloads;
+  indexer: Indexer;
+  changed(): void;
+}
+
+/** Decides when models are downloaded and photos indexed, and keeps the status. */
+export class IndexRuns {
+  packs: PackName[] = [];
+  private readonly parts: RunParts;
+  private readonly drain = coalesce(() => this.run());
+  private phase: IndexPhase = { name: 'idle' };
+  private counts = { indexed: 0, total: 0 };
+  private isEnabled = false;
+  /** The user asked just now and saw the size, so the download need not wait for Wi-Fi. */
+  private isAsked = false;
+  /** The server is asked for missing models at a start and on request, not at every change. */
+  private hasDownloaded = false;
+  private callOffRetry = (): void => undefined;
+
+  constructor(parts: RunParts) {
+    this.parts = parts;
+  }
+
+  async load(): Promise<void> {
+    this.isEnabled = (await readState<boolean>(this.parts.scope.db, ENABLED)) ?? false;
+    if (this.isEnabled) this.packs = await this.parts.downloads.installedPacks();
+  }
+
+  async status(): Promise<SearchStatus> {
+    const { packs } = this;
+    if (!this.isEnabled) return { phase: { name: 'off' }, packs, indexed: 0, total: 0 };
+    const counts =
+      this.phase.name === 'indexing' ? this.counts : await this.parts.indexer.count(packs);
+    return { phase: this.phase, packs, ...counts };
+  }
+
+  async request(): Promise<void> {
+    await this.parts.scope.db.write([stateWrite(ENABLED, true)]);
+    [this.isEnabled, this.isAsked, this.hasDownloaded] = [true, true, false];
+    if (this.packs.length === 0)
+      this.enter({ name: 'downloading', doneBytes: 0, totalBytes: ALL_MODEL_BYTES });
+    await this.drainOrRetry();
+  }
+
+  /** Runs if there may be something to do, and again later if it is held up. */
+  readonly wake = (): void => {
+    if (this.isEnabled) this.drainOrRetry().catch(() => undefined);
+  };
+
+  async disable(): Promise<void> {
+    await this.parts.scope.db.write([stateWrite(ENABLED, false)]);
+    await this.stop();
+    this.packs = [];
+  }
+
+  /** Resolves once no run is under way. */
+  async stop(): Promise<void> {
+    this.isEnabled = false;
+    this.callOffRetry();
+    await this.drain();
+  }
+
+  private async drainOrRetry(): Promise<void> {
+    const { host, signal } = this.parts.scope;
+    try {
+      await this.drain();
+    } catch (error) {
+      this.callOffRetry();
+      if (this.isEnabled && !signal.aborted)
+        this.callOffRetry = host.clock.after(RETRY_MS, this.wake);
+      throw error;
+    }
+  }
+
+  private enter(phase: IndexPhase): void {
+    if (phase.name === 'idle' && this.phase.name === 'idle') return;
+    this.phase = phase;
+    this.parts.changed();
+  }
+
+  private async run(): Promise<void> {
+    if (!this.isEnabled) return;
+    // What the device has is put to work even if the rest cannot be had now.
+    const failures: unknown[] = [];
+    await this.download().catch((error: unknown) => failures.push(error));
+    await this.indexAll().catch((error: unknown) => failures.push(error));
+    if (failures.length === 0 || !this.isEnabled) return this.enter({ name: 'idle' });
+    // The system may have cleared a model away.
+    this.hasDownloaded = false;
+    this.enter({ name: 'held_up', error: codeOf(failures[0]) });
+    throw failures[0];
+  }
+
+  private async download(): Promise<void> {
+    const { downloads, rule, changed } = this.parts;
+    if (this.hasDownloaded) return;
+    const { isAsked } = this;
+    this.isAsked = false;
+    try {
+      await downloads.fetchMissing({
+        beforeRequest: async () => {
+          if (!this.isEnabled) throw new KeepsakeError('cancelled');
+          if (!isAsked) await rule.check();
+        },
+        onProgress: (doneBytes, totalBytes) =>
+          this.enter({ name: 'downloading', doneBytes, totalBytes }),
+      });
+      this.hasDownloaded = true;
+    } finally {
+      this.packs = await downloads.installedPacks();
+      changed();
+    }
+  }
+
+  private async indexAll(): Promise<void> {
+    const { scope, backup, indexer } = this.parts;
+    for await (const item of indexer.pending(this.packs)) {
+      while (backup.isBusy && !scope.signal.aborted) {
+        this.enter({ name: 'giving_way' });
+        await backup.whenIdle();
+      }
+      throwIfCancelled(scope.signal);
+      if (!this.isEnabled || !(await scope.host.models.mayIndex())) return;
+      if (this.phase.name !== 'indexing' || this.counts.indexed >= this.counts.total) {
+        this.counts = await indexer.count(this.packs);
+      }
+      this.enter({ name: 'indexing' });
+      await indexer.index(item, this.packs);
+      this.counts.indexed++;
+    }
+  }
+}
