@@ -20,13 +20,18 @@ export function formatWallClock(local: string, format: string): string {
   return dayjs.utc(local).format(format);
 }
 
-function location(t: TFunction<'viewer'>, { lat, lng }: Item): string | null {
+function location(
+  t: TFunction<'viewer'>,
+  { lat, lng }: Item,
+  place?: string | null,
+): string | null {
   if (lat === null || lng === null) return null;
   const degrees = (angle: number): { degrees: string } => ({ degrees: Math.abs(angle).toFixed(5) });
-  return [
+  const position = [
     t(lat < 0 ? 'info.south' : 'info.north', degrees(lat)),
     t(lng < 0 ? 'info.west' : 'info.east', degrees(lng)),
   ].join(', ');
+  return place ? `${place}\n${position}` : position;
 }
 
 function sizes(t: TFunction<'viewer'>, item: Item): string {
@@ -43,7 +48,7 @@ function sizes(t: TFunction<'viewer'>, item: Item): string {
 }
 
 /** What is known of an item. What is not known has no row. */
-export function infoRows(t: TFunction<'viewer'>, item: Item): InfoRow[] {
+export function infoRows(t: TFunction<'viewer'>, item: Item, place?: string | null): InfoRow[] {
   const date = formatWallClock(item.takenLocal, t('info.dateFormat'));
   const facts: [IconName, string, string | null][] = [
     [
@@ -51,7 +56,7 @@ export function infoRows(t: TFunction<'viewer'>, item: Item): InfoRow[] {
       t('info.date'),
       item.utcOffset ? t('info.zoned', { date, offset: item.utcOffset }) : date,
     ],
-    ['location-outline', t('info.location'), location(t, item)],
+    ['location-outline', t('info.location'), location(t, item, place)],
     ['camera-outline', t('info.camera'), item.camera],
     ['resize-outline', t('info.size'), sizes(t, item)],
     ['albums-outline', t('info.albums'), item.albums.join(', ')],

@@ -1,0 +1,65 @@
+import { ALL_MODEL_BYTES, type SearchStatus } from '@keepsake/core/search/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatBytes } from '../../lib/format';
+import { getClient } from '../../state/engine';
+import { Button } from '../Button';
+import { confirm } from '../Confirm';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { toastError } from '../Toast';
+import { startIndexing } from './IndexProgress';
+
+const PACKS = ['things', 'faces'] as const;
+
+/** Offers the models, or says that the server lacks one. */
+export function ModelOffer({
+  status: { phase, packs },
+}: {
+  status: SearchStatus;
+}): ReactElement | null {
+  const { t } = useTranslation(['search', 'common']);
+  if (phase.name === 'off') {
+    const message = t('offer.message', { size: formatBytes(ALL_MODEL_BYTES) });
+    return (
+      <Notice icon="sparkles-outline" title={t('offer.title')} message={message}>
+        <Button label={t('offer.action')} onPress={startIndexing} />
+      </Notice>
+    );
+  }
+  const missing = PACKS.find((pack) => !packs.includes(pack));
+  if (phase.name !== 'idle' || !missing) return null;
+  return (
+    <Notice message={t(`status.missing.${missing}`)}>
+      <Button kind="secondary" label={t('common:tryAgain')} onPress={startIndexing} />
+    </Notice>
+  );
+}
+
+export function ModelRemoval({
+  status: { phase, indexed },
+}: {
+  status: SearchStatus;
+}): ReactElement | null {
+  const { t } = useTranslation('search');
+  async function remove(): Promise<void> {
+    const question = { title: t('turnOff.title'), message: t('turnOff.message') };
+    if (await confirm({ ...question, confirmLabel: t('turnOff.confirm'), danger: true }))
+      await getClient().search.turnOff();
+  }
+  if (phase.name === 'off') return null;
+  return (
+    <>
+      {phase.name === 'idle' && indexed > 0 && (
+        <Text variant="footnote" tone="secondary" center>
+          {t('status.indexed', { count: indexed })}
+        </Text>
+      )}
+      <Button
+        kind="link"
+        label={t('turnOff.action')}
+        onPress={() => void remove().catch(toastError)}
+      />
+    </>
+  );
+}
