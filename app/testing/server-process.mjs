@@ -1,7 +1,10 @@
 // Runs the stand-in server for a Jest test, whose globals are a phone's and not Node's.
+import { joinFamily, readFamily } from '@keepsake/protocol';
+import { RawDevice } from '@keepsake/server/testing/raw-device';
 import { startStandIn } from '@keepsake/server/testing/stand-in';
 
 const standIn = await startStandIn(JSON.parse(process.argv[2]));
+const others = new Map();
 let release = () => {};
 
 const extras = {
@@ -15,6 +18,16 @@ const extras = {
   },
   'clock.advance': (ms) => standIn.clock.advance(ms),
   requests: () => standIn.requests.splice(0),
+  async newAccount() {
+    const device = await RawDevice.signUp(standIn.url);
+    others.set(device.email, device);
+    return device.email;
+  },
+  async joinFamily(email) {
+    const device = others.get(email);
+    const { invitations } = await device.call(readFamily, {});
+    await device.call(joinFamily, { id: invitations[0].id });
+  },
 };
 
 process.on('message', async ({ id, name, values }) => {

@@ -26,6 +26,10 @@ export interface TestServer {
   /** Those since the last call. */
   requests(): Promise<SeenRequest[]>;
   setQuota(email: string, bytes: number): Promise<void>;
+  /** Signs someone else up, and gives their address. */
+  newAccount(): Promise<string>;
+  /** Has such an account accept its first invitation. */
+  joinFamily(email: string): Promise<void>;
   damageFile(fileId: string): Promise<void>;
   objectFiles(): Promise<string[]>;
   runJobs(): Promise<void>;
@@ -65,6 +69,8 @@ export async function startServer(options: object = {}): Promise<TestServer> {
     clock: { advance: remote('clock.advance') },
     requests: remote('requests'),
     setQuota: remote('setQuota'),
+    newAccount: remote('newAccount'),
+    joinFamily: remote('joinFamily'),
     damageFile: remote('damageFile'),
     objectFiles: remote('objectFiles'),
     runJobs: remote('runJobs'),
