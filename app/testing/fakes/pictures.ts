@@ -8,6 +8,7 @@ import {
   coded,
   fakeExpoModule,
   fakeReactNativeModule,
+  isIos,
   nativeTurn,
   nodeRequire,
   onNewPhone,
@@ -25,6 +26,7 @@ export const decoders = {
   held: new Set<object>(),
   players: [] as VideoPlayer[],
   isCaptureBlocked: false,
+  isSwitcherBlurred: false,
 };
 onNewPhone(() => {
   decoders.held.clear();
@@ -195,6 +197,10 @@ fakeReactNativeModule('BlurhashModule', {
 fakeExpoModule('ExpoScreenCapture', {
   preventScreenCapture: async () => void (decoders.isCaptureBlocked = true),
   allowScreenCapture: async () => void (decoders.isCaptureBlocked = false),
+  ...(isIos && {
+    enableAppSwitcherProtection: async () => void (decoders.isSwitcherBlurred = true),
+    disableAppSwitcherProtection: async () => void (decoders.isSwitcherBlurred = false),
+  }),
 });
 fakeExpoModule('ExpoImage', { Image: ImageRef });
 fakeExpoModule('ExpoImageManipulator', {
