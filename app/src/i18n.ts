@@ -6,14 +6,17 @@ import { initReactI18next } from 'react-i18next';
 import account from './locales/en/account.json';
 import albums from './locales/en/albums.json';
 import backup from './locales/en/backup.json';
+import collect from './locales/en/collect.json';
 import common from './locales/en/common.json';
 import exporting from './locales/en/export.json';
 import gallery from './locales/en/gallery.json';
 import importing from './locales/en/import.json';
+import links from './locales/en/links.json';
 import lock from './locales/en/lock.json';
 import memories from './locales/en/memories.json';
 import phone from './locales/en/phone.json';
 import plans from './locales/en/plans.json';
+import search from './locales/en/search.json';
 import settings from './locales/en/settings.json';
 import viewer from './locales/en/viewer.json';
 import web from './locales/en/web.json';
@@ -32,6 +35,9 @@ const en = {
   lock,
   memories,
   plans,
+  search,
+  links,
+  collect,
   settings,
   viewer,
   web,

@@ -5,10 +5,13 @@ import type { CommentsApi } from './comments/api.ts';
 import type { ClientEvent } from './events.ts';
 import type { ExportApi } from './export/api.ts';
 import type { LibraryApi } from './library/api.ts';
+import type { LinksApi } from './links/api.ts';
 import type { LockApi } from './lock/api.ts';
 import type { MemoriesApi } from './memories/api.ts';
+import type { PeopleApi } from './people/api.ts';
 import type { BillingService, FamilyApi } from './plans/api.ts';
 import type { MediaApi } from './previews/api.ts';
+import type { SearchApi } from './search/api.ts';
 import type { SharingApi } from './sharing/api.ts';
 import type { VerifyApi } from './verify/api.ts';
 
@@ -20,6 +23,9 @@ export interface SignedInClient {
   media: MediaApi;
   exports: ExportApi;
   verify: VerifyApi;
+  people: PeopleApi;
+  search: SearchApi;
+  links: LinksApi;
   comments: CommentsApi;
   sharing: SharingApi;
   lock: LockApi;

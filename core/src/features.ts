@@ -9,6 +9,7 @@ import { openExports } from './export/index.ts';
 import { libraryClient } from './library/client.ts';
 import { handleItemActions } from './library/item-actions.ts';
 import { Library } from './library/library.ts';
+import { openLinks } from './links/index.ts';
 import { Lock } from './lock/lock.ts';
 import { guardVault } from './lock/vault-guard.ts';
 import { memoriesClient } from './memories/index.ts';
@@ -16,6 +17,7 @@ import { familyClient } from './plans/family.ts';
 import { localBilling } from './plans/local-billing.ts';
 import { openPreviews } from './previews/index.ts';
 import type { AccountScope } from './scope.ts';
+import { openSearch } from './search/index.ts';
 import { sharingClient } from './sharing/client.ts';
 import { FileReader } from './transfer/file-reader.ts';
 import { Uploader } from './transfer/uploader.ts';
@@ -44,6 +46,8 @@ export async function openFeatures(
   const previews = await openPreviews({ ...backupParts, reader, backup });
   const lock = await Lock.open({ scope, automatic, conceal: previews.conceal });
   const exports = await openExports({ scope, library, reader, automatic });
+  const links = await openLinks({ ...backupParts, actions });
+  const search = await openSearch({ ...backupParts, actions, previews, backup });
   const { start, ...backupApi } = backupClient(backupParts, backup);
   await actions.start();
   if (automatic) await start();
@@ -59,6 +63,9 @@ export async function openFeatures(
       verify: verifyClient({ scope, library, reader, backup }),
       comments,
       sharing: sharingClient(scope, library, actions),
+      links: links.api,
+      search: search.api,
+      people: search.people,
       lock: lock.api,
       memories: memoriesClient(scope),
       billing: localBilling(scope, library),
@@ -70,6 +77,8 @@ export async function openFeatures(
         backup.whenIdle(),
         previews.close(),
         exports.close(),
+        links.close(),
+        search.close(),
         lock.close(),
       ]);
       await library.close();

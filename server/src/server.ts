@@ -17,6 +17,7 @@ import { Scheduler } from './jobs/scheduler.ts';
 import { registerLibraryRoutes } from './library/routes.ts';
 import { authenticateLink } from './links/admission.ts';
 import { registerLinkRoutes } from './links/routes.ts';
+import { registerModelRoutes } from './models/routes.ts';
 import { addHealth } from './monitoring/health.ts';
 import { storageWarnings } from './monitoring/status.ts';
 import { canPurchase } from './plans/catalogue.ts';
@@ -71,6 +72,7 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
   registerPlanRoutes(router, services);
   registerLinkRoutes(router, services);
   registerSharingRoutes(router, services);
+  registerModelRoutes(router, services);
 
   let document: object | undefined;
   app.get('/api/openapi.json', () => (document ??= openApiDocument(router.routes, API_VERSION)));

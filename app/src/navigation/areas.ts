@@ -4,9 +4,11 @@ import { albumsArea } from '../screens/albums/routes';
 import { backupArea } from '../screens/backup/routes';
 import { exportArea } from '../screens/export/routes';
 import { galleryArea } from '../screens/gallery/routes';
+import { linksArea } from '../screens/links/routes';
 import { lockArea } from '../screens/lock/routes';
 import { memoriesArea } from '../screens/memories/routes';
 import { plansArea } from '../screens/plans/routes';
+import { searchArea } from '../screens/search/routes';
 import { settingsArea } from '../screens/settings/routes';
 import { trashArea } from '../screens/trash/routes';
 import { viewerArea } from '../screens/viewer/routes';
@@ -18,6 +20,7 @@ export const areas: Area[] = [
   exportArea,
   galleryArea,
   albumsArea,
+  searchArea,
   trashArea,
   viewerArea,
   backupArea,
@@ -25,5 +28,6 @@ export const areas: Area[] = [
   lockArea,
   plansArea,
   memoriesArea,
+  linksArea,
   hostArea,
 ];

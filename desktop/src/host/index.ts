@@ -8,6 +8,7 @@ import { createCrypto, type CryptoOptions } from './crypto/index.ts';
 import { createDatabases } from './databases.ts';
 import { createExports } from './exports/index.ts';
 import { openKeyValueFile } from './key-value.ts';
+import { createModels } from './models/index.ts';
 import { createPictures, type PictureOptions } from './pictures/index.ts';
 import { createSecrets, systemKeychain } from './secrets.ts';
 import { createFolderSource } from './source/index.ts';
@@ -19,7 +20,7 @@ const MIB = 1024 * 1024;
 const CAPACITY: Capacity = {
   runChunks: 16,
   bytesAtOnce: 64 * MIB,
-  assetsAtOnce: 192,
+  assetsAtOnce: 384,
   requestsAtOnce: 6,
 };
 
@@ -68,6 +69,7 @@ export async function openNodeHost(options: NodeHostOptions): Promise<NodeHost> 
     imports,
     pictures,
     exports: createExports(),
+    models: createModels(join(home, 'models')),
     // Node cannot tell a metered link, and a failed request shows that there is none.
     conditions: { network: async () => 'unmetered', watch: () => () => undefined },
     clock: options.clock ?? systemClock,
