@@ -25,14 +25,14 @@ export class KnownFiles {
 
   /** The item with this content. One that is stored comes before one that was purged. */
   async itemIdOf(size: number, contentHash: string): Promise<string | null> {
-    const [row] = await this.db.all<{ item_id: string }>(
+    const rows = await this.db.all<{ item_id: string; rank: number }>(
       `SELECT item_id, item_id IN (SELECT id FROM lost_items) AS rank FROM files JOIN items ON items.id = item_id
         WHERE size = ?1 AND content_hash = ?2 AND role NOT IN ('preview', 'sidecar') AND +owned = 1
-      UNION ALL SELECT item_id, 2 FROM purged_files WHERE size = ?1 AND content_hash = ?2
-      ORDER BY rank LIMIT 1`,
+      UNION ALL SELECT item_id, 2 FROM purged_files WHERE size = ?1 AND content_hash = ?2`,
       [size, contentHash],
     );
-    return row?.item_id ?? null;
+    // Sorted here, since SQLite would build a table for it each time, though there is rarely a row.
+    return rows.sort((a, b) => a.rank - b.rank)[0]?.item_id ?? null;
   }
 
   async itemIdOfToken(token: string): Promise<string | null> {

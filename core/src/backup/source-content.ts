@@ -45,8 +45,9 @@ export async function withContent<T>(
   async function small(): Promise<T> {
     let bytes: Uint8Array | null = await settled(await file.read(0, size));
     const held = async (): Promise<Uint8Array> => bytes ?? settled(await file.read(0, size));
+    // Tags are only looked at, and before the bytes are handed on, so a view will do.
     const read: ByteSource['read'] = async (offset, length) =>
-      new Uint8Array((await held()).subarray(offset, offset + length));
+      (await held()).subarray(offset, offset + length);
     return work({
       file: { ...file, read },
       async hash() {

@@ -57,6 +57,8 @@ export interface RunJob extends Run {
   fileSize: number;
   key: Uint8Array;
   bytes: Uint8Array;
+  /** Nothing else in the buffer behind `bytes` is needed, so the host may take it even from a view. */
+  hasBufferToItself?: boolean;
 }
 
 export interface RunResult {

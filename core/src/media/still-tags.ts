@@ -9,6 +9,7 @@ const WINDOW_BYTES = MIB;
 const MAX_PREFIX_BYTES = 8 * MIB;
 const MAX_SPARSE_BYTES = 256 * MIB;
 const MAX_BLOCKS = 8;
+const START_OF_SCAN = 0xda;
 const GPS_DIRECTORY_TAG = 0x8825;
 
 /** The file at its true offsets, with zeros in place of all but `ranges`. */
@@ -71,6 +72,15 @@ async function rafTags(file: ByteSource, head: Uint8Array): Promise<Tags> {
   return { ...tags, width: undefined, height: undefined };
 }
 
+/** All that comes before a JPEG's picture, which spares the reader a copy of the rest. */
+function jpegHeader(head: Uint8Array): Uint8Array | null {
+  const view = viewOf(head);
+  for (let at = 2; at + 4 <= head.length && head[at] === 0xff; at += 2 + view.getUint16(at + 2)) {
+    if (head[at + 1] === START_OF_SCAN) return head.subarray(0, at + 4);
+  }
+  return null;
+}
+
 /** Reads past `head` only when the tags are not all in it. */
 async function widenUntilRead(
   file: ByteSource,
@@ -101,7 +111,8 @@ async function widenUntilRead(
 export async function stillTags(file: ByteSource, head: Uint8Array, mime: string): Promise<Tags> {
   if (mime === 'image/x-canon-cr3') return cr3Tags(file);
   if (mime === 'image/x-fujifilm-raf') return rafTags(file, head);
-  const { tags, readXmp } = await widenUntilRead(file, head, mime);
+  const header = mime === 'image/jpeg' && jpegHeader(head);
+  const { tags, readXmp } = await (header ? exifTags(header) : widenUntilRead(file, head, mime));
   if (hasDate(tags)) return tags;
   const { dates, caption } = await readXmp();
   return { ...tags, dates, caption: tags.caption ?? caption };

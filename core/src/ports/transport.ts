@@ -2,7 +2,7 @@ export interface HttpRequest {
   url: string;
   method: 'GET' | 'POST';
   headers: Record<string, string>;
-  /** Sent end to end. The transport leaves them intact, since a request may be repeated. */
+  /** Sent end to end. A request may be repeated, so only content that got a 200 may be freed. */
   body?: Uint8Array[];
   signal?: AbortSignal;
   /**

@@ -12,12 +12,14 @@ export interface BatcherOptions<Job, Result> {
   maxJobs: number;
   /** Asked for each batch. A job heavier than this goes alone. */
   maxWeight?(): number;
+  /** How long a light batch waits for company. Jobs that come one by one would otherwise go so. */
+  lingerMs?: number;
 }
 
 /**
- * Lets jobs share a request or a transaction without any of them waiting on a timer: a batch takes
- * whatever has gathered by the time a slot is free. Lighter batches start only while at most half of
- * the slots are busy, so that under load they fill up.
+ * Lets jobs share a request or a transaction: a batch takes whatever has gathered by the time a slot
+ * is free. Light batches start only while at most half of the slots are busy, so that under load
+ * they fill up.
  */
 export class Batcher<Job, Result> {
   private readonly options: BatcherOptions<Job, Result>;
@@ -25,6 +27,7 @@ export class Batcher<Job, Result> {
   private waitingWeight = 0;
   private running = 0;
   private scheduled = false;
+  private linger: { timer: ReturnType<typeof setTimeout>; isOver: boolean } | null = null;
 
   constructor(options: BatcherOptions<Job, Result>) {
     this.options = options;
@@ -48,7 +51,9 @@ export class Batcher<Job, Result> {
     while (this.waiting.length > 0 && this.running < batchesAtOnce) {
       const limit = maxWeight?.() ?? Infinity;
       const isLight = this.waiting.length < maxJobs && this.waitingWeight < limit / 2;
-      if (isLight && this.running >= Math.ceil(batchesAtOnce / 2)) return;
+      if (isLight && (this.isLingering() || this.running >= Math.ceil(batchesAtOnce / 2))) return;
+      clearTimeout(this.linger?.timer);
+      this.linger = null;
       let count = 1;
       let weight = this.waiting[0]!.weight;
       while (count < Math.min(maxJobs, this.waiting.length)) {
@@ -58,6 +63,19 @@ export class Batcher<Job, Result> {
       this.waitingWeight -= weight;
       void this.start(this.waiting.splice(0, count));
     }
+  }
+
+  private isLingering(): boolean {
+    const { lingerMs } = this.options;
+    if (lingerMs === undefined || this.waitingWeight === 0) return false;
+    this.linger ??= {
+      isOver: false,
+      timer: setTimeout(() => {
+        this.linger!.isOver = true;
+        this.fillSlots();
+      }, lingerMs),
+    };
+    return !this.linger.isOver;
   }
 
   private async start(batch: Waiting<Job, Result>[]): Promise<void> {

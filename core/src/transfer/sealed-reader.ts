@@ -34,6 +34,11 @@ export interface ReaderOptions<File> {
   onDamaged?(file: File): Promise<void>;
 }
 
+/** A long run has a request to itself, so that its reply can be decrypted without a copy. */
+function goesAlone({ count }: Run): boolean {
+  return count > 2;
+}
+
 /**
  * Downloads and decrypts files. Runs asked for together share requests. Whatever fails to
  * authenticate throws `damaged`.
@@ -57,7 +62,8 @@ export class SealedReader<File extends SealedFile> {
 
   /** The bytes of a run exactly as the server holds them. */
   async sealedRun(file: File, run: Run): Promise<Uint8Array> {
-    const weight = plainLength(file.record.size, run);
+    const { runChunks } = this.scope.host.capacity;
+    const weight = goesAlone(run) ? runChunks * CHUNK_BYTES : plainLength(file.record.size, run);
     const reply = await this.requests.add({ fileId: file.id, ...run }, weight);
     if (!(reply instanceof KeepsakeError)) return reply;
     if (reply.code === 'damaged') await this.options.onDamaged?.(file);
@@ -65,9 +71,21 @@ export class SealedReader<File extends SealedFile> {
   }
 
   /** Decrypts sealed bytes from `sealedRun` or a cache. It may take `bytes` from the caller. */
-  async openRun(file: File, run: Run, bytes: Uint8Array): Promise<RunResult> {
+  async openRun(
+    file: File,
+    run: Run,
+    bytes: Uint8Array,
+    hasBufferToItself = false,
+  ): Promise<RunResult> {
     const key = this.options.keyOf(file);
-    const job = { ...run, fileId: file.id, fileSize: file.record.size, key, bytes };
+    const job = {
+      ...run,
+      fileId: file.id,
+      fileSize: file.record.size,
+      key,
+      bytes,
+      hasBufferToItself,
+    };
     return (await this.scope.host.crypto.openRun(job)) ?? this.damaged(file);
   }
 
@@ -124,7 +142,7 @@ export class SealedReader<File extends SealedFile> {
   }
 
   private async plainRun(file: File, run: Run): Promise<RunResult> {
-    return this.openRun(file, run, await this.sealedRun(file, run));
+    return this.openRun(file, run, await this.sealedRun(file, run), goesAlone(run));
   }
 
   private async damaged(file: File): Promise<never> {

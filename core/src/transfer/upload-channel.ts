@@ -22,6 +22,7 @@ import type { NetworkRule } from './network-rule.ts';
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + SEAL_OVERHEAD;
 /** Roughly what a file's records add to a request. */
 const RECORD_BYTES = 2048;
+const LINGER_MS = 20;
 const SUCCESSES_BEFORE_GROWING = 16;
 
 type Scope = Pick<AccountScope, 'api' | 'signal'> & { host: Pick<Host, 'capacity'> };
@@ -85,6 +86,7 @@ export class UploadChannel {
       batchesAtOnce: scope.host.capacity.requestsAtOnce,
       maxJobs: MAX_BATCH,
       maxWeight: () => this.maxWeight,
+      lingerMs: LINGER_MS,
     });
     scope.signal.addEventListener('abort', () => this.interrupt());
   }

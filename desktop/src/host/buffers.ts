@@ -11,3 +11,9 @@ export function spansItsBuffer(bytes: Uint8Array): boolean {
 export function release(bytes: Uint8Array): void {
   if (spansItsBuffer(bytes)) (bytes.buffer as ArrayBuffer).transfer(0);
 }
+
+export function copyOf(bytes: Uint8Array): Uint8Array {
+  const copy = allocate(bytes.length);
+  copy.set(bytes);
+  return copy;
+}

@@ -54,9 +54,8 @@ conforms('secrets in a keychain', keyValueChecks, createSecrets(newFile(), locka
 describe('worker threads', () => {
   it('take a run without copying it', async () => {
     const bytes = pattern(FILE_SIZE);
-    const sealing = threaded.sealRun(wholeFile(bytes));
+    await threaded.sealRun(wholeFile(bytes));
     expect(bytes.buffer.byteLength).toBe(0);
-    await sealing;
   });
 
   it('cancel what they hold when the host closes', async () => {

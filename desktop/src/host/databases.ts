@@ -6,6 +6,8 @@ import { onDisk, openSqlite } from './sqlite.ts';
 
 const MOST_STATEMENTS = 500;
 const CACHE_KIB = 32 * 1024;
+/** A checkpoint syncs, and so stops this thread for as long as a disk that is busy with photos takes. */
+const CHECKPOINT_PAGES = 16_000;
 
 type Bound = SqlValue[] | Record<number, SqlValue>;
 
@@ -39,6 +41,8 @@ function openDatabase(path: string): Database {
   // A power cut may undo the last commits but cannot corrupt. The server's copy is what counts.
   onDisk(() => db.pragma('journal_mode = WAL'));
   db.pragma('synchronous = NORMAL');
+  db.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+  db.pragma('temp_store = MEMORY');
   db.pragma(`cache_size = -${CACHE_KIB}`);
 
   const statements = new Map<string, Prepared>();

@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { KeepsakeError } from '@keepsake/core';
 import type { HttpReply, HttpRequest, Transport } from '@keepsake/core/ports/transport';
 import type { Dispatcher } from 'undici';
-import { allocate } from './buffers.ts';
+import { allocate, release } from './buffers.ts';
 import { errnoOf } from './errno.ts';
 
 const CONNECT_MS = 15_000;
@@ -11,6 +11,7 @@ const STALL_MS = 90_000;
 const SLICE_BYTES = 1024 * 1024;
 /** Far more than any route gives. It stops a hostile server from filling our memory. */
 const MOST_REPLY_BYTES = 256 * 1024 * 1024;
+const SOCKET_BUFFER_BYTES = 64 * 1024;
 const UNTRUSTED = /CERT|SELF_SIGNED|UNABLE_TO_(GET|VERIFY)|INVALID_(CA|PURPOSE)|HOSTNAME_MISMATCH/;
 
 export interface TransportOptions {
@@ -37,11 +38,18 @@ async function createAgent(secure: boolean, options: TransportOptions): Promise<
   });
 }
 
-function* slices(pieces: Uint8Array[]): Generator<Uint8Array> {
+/**
+ * undici asks for the next slice only when a long one has left the socket, but a short one may still
+ * be there when the reply comes. Those are copied, so that after `onRead` no piece is in use.
+ */
+function* slices(pieces: Uint8Array[], onRead: () => void): Generator<Uint8Array> {
   for (const piece of pieces) {
-    for (let at = 0; at < piece.length; at += SLICE_BYTES)
-      yield piece.subarray(at, at + SLICE_BYTES);
+    for (let at = 0; at < piece.length; at += SLICE_BYTES) {
+      const slice = piece.subarray(at, at + SLICE_BYTES);
+      yield slice.length > SOCKET_BUFFER_BYTES ? slice : Buffer.from(slice);
+    }
   }
+  onRead();
 }
 
 function failure(cause: unknown, signal?: AbortSignal): KeepsakeError {
@@ -84,6 +92,7 @@ function exchange(agent: Dispatcher, url: URL, request: HttpRequest): Promise<Ht
   const length = body?.reduce((sum, piece) => sum + piece.length, 0);
   const reply = new ReplyBody();
   let status = 0;
+  let isRead = false;
   let call: Dispatcher.DispatchController | undefined;
 
   function cancel(): void {
@@ -99,7 +108,7 @@ function exchange(agent: Dispatcher, url: URL, request: HttpRequest): Promise<Ht
       method,
       headers: length ? { ...request.headers, 'content-length': String(length) } : request.headers,
       // undici takes any iterable, though its types leave that out.
-      body: body && length ? (slices(body) as unknown as Uint8Array) : null,
+      body: body && length ? (slices(body, () => (isRead = true)) as unknown as Uint8Array) : null,
     },
     {
       onRequestStart(controller) {
@@ -111,7 +120,10 @@ function exchange(agent: Dispatcher, url: URL, request: HttpRequest): Promise<Ht
         reply.reserve(Number(headers['content-length']) || 0);
       },
       onResponseData: (_, piece) => reply.add(piece),
-      onResponseEnd: () => resolve({ status, body: reply.whole() }),
+      onResponseEnd() {
+        if (status === 200 && isRead && request.content?.direction === 'up') body?.forEach(release);
+        resolve({ status, body: reply.whole() });
+      },
       onResponseError: (_, error) => reject(failure(error, signal)),
     },
   );

@@ -34,8 +34,7 @@ function stretchPassword(
 }
 
 function runTask(kind: 'seal' | 'open', job: RunJob): Task {
-  const { fileId, fileSize, first, count, bytes } = job;
-  return { kind, fileId, fileSize, first, count, bytes, key: new Uint8Array(job.key) };
+  return { ...job, kind, key: new Uint8Array(job.key) };
 }
 
 export function createCrypto(options: CryptoOptions = {}): CryptoPort & { close(): Promise<void> } {

@@ -1,8 +1,8 @@
 import { Worker } from 'node:worker_threads';
 import { KeepsakeError } from '@keepsake/core';
 import type { RunResult } from '@keepsake/core/crypto/port';
-import { spansItsBuffer } from '../buffers.ts';
-import type { Task } from './tasks.ts';
+import { copyOf } from '../buffers.ts';
+import { mayTake, type Task } from './tasks.ts';
 
 export type Question = { id: number; task: Task };
 export type Answer = { id: number; result: RunResult | null } | { id: number; error: unknown };
@@ -12,6 +12,16 @@ interface Thread {
   waiting: Map<number, PromiseWithResolvers<RunResult | null> & { bytes: number }>;
   /** The bytes that it has been handed and has not yet answered for. */
   load: number;
+  /** Tasks that go to it together at the end of this turn, since a message costs as much as a photo. */
+  outbox: Question[];
+}
+
+function post({ worker, outbox }: Thread): void {
+  const questions = outbox.splice(0);
+  worker.postMessage(
+    questions,
+    questions.map(({ task }) => task.bytes.buffer as ArrayBuffer),
+  );
 }
 
 /**
@@ -31,12 +41,11 @@ export class Pool {
   async run(task: Task): Promise<RunResult | null> {
     if (this.closed) throw new KeepsakeError('cancelled');
     // Posting a view would clone the whole buffer behind it.
-    const bytes = spansItsBuffer(task.bytes) ? task.bytes : new Uint8Array(task.bytes);
+    const bytes = mayTake(task) ? task.bytes : copyOf(task.bytes);
     const call = { ...Promise.withResolvers<RunResult | null>(), bytes: bytes.length };
     const thread = this.leastBusy();
     const id = this.nextId++;
-    const question: Question = { id, task: { ...task, bytes } };
-    thread.worker.postMessage(question, [bytes.buffer as ArrayBuffer]);
+    if (thread.outbox.push({ id, task: { ...task, bytes } }) === 1) setImmediate(post, thread);
     if (thread.waiting.size === 0) thread.worker.ref();
     thread.waiting.set(id, call);
     thread.load += call.bytes;
@@ -56,15 +65,17 @@ export class Pool {
 
   private start(): Thread {
     const worker = new Worker(new URL('./crypto-worker.ts', import.meta.url), { execArgv: [] });
-    const thread: Thread = { worker, waiting: new Map(), load: 0 };
-    worker.on('message', (answer: Answer) => {
-      const call = thread.waiting.get(answer.id);
-      if (!call) return;
-      thread.waiting.delete(answer.id);
-      thread.load -= call.bytes;
-      if (thread.waiting.size === 0) worker.unref();
-      if ('error' in answer) call.reject(answer.error);
-      else call.resolve(answer.result);
+    const thread: Thread = { worker, waiting: new Map(), load: 0, outbox: [] };
+    worker.on('message', (answers: Answer[]) => {
+      for (const answer of answers) {
+        const call = thread.waiting.get(answer.id);
+        if (!call) continue;
+        thread.waiting.delete(answer.id);
+        thread.load -= call.bytes;
+        if (thread.waiting.size === 0) worker.unref();
+        if ('error' in answer) call.reject(answer.error);
+        else call.resolve(answer.result);
+      }
     });
     worker.on('error', (error) => this.retire(thread, error));
     worker.on('exit', () => this.retire(thread, new KeepsakeError('cancelled')));

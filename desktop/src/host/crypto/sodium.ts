@@ -14,6 +14,7 @@ type Native = { [Name in keyof typeof SodiumNative]: Widened<(typeof SodiumNativ
 export const native = createRequire(import.meta.url)('sodium-native') as Native;
 
 const HASH_BYTES = 32;
+const RESERVE_BYTES = 4096;
 
 function filled(length: number, fill: (out: Uint8Array) => void): Uint8Array {
   const out = new Uint8Array(length);
@@ -25,8 +26,23 @@ function emptyPair(publicBytes: number, privateBytes: number): KeyPair {
   return { publicKey: new Uint8Array(publicBytes), privateKey: new Uint8Array(privateBytes) };
 }
 
+const reserve = new Uint8Array(RESERVE_BYTES);
+let drawn = RESERVE_BYTES;
+
+/** Each call to the system costs more than sealing a record does, so short values share one. */
+function random(length: number): Uint8Array {
+  if (length > RESERVE_BYTES) return filled(length, (out) => native.randombytes_buf(out));
+  if (drawn + length > RESERVE_BYTES) {
+    native.randombytes_buf(reserve);
+    drawn = 0;
+  }
+  const bytes = reserve.slice(drawn, drawn + length);
+  reserve.fill(0, drawn, (drawn += length));
+  return bytes;
+}
+
 export const sodium: Sodium = {
-  random: (length) => filled(length, (out) => native.randombytes_buf(out)),
+  random,
 
   encrypt(out, plain, context, nonce, key) {
     const data = Buffer.from(context);

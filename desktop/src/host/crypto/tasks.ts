@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { digestChunks, openChunks, sealChunks } from '@keepsake/core/crypto/chunks';
 import type { RunJob, RunResult } from '@keepsake/core/crypto/port';
-import { allocate, release } from '../buffers.ts';
+import { allocate, release, spansItsBuffer } from '../buffers.ts';
 import { sodium } from './sodium.ts';
 
 export type Task = { kind: 'digest'; bytes: Uint8Array } | ({ kind: 'seal' | 'open' } & RunJob);
@@ -12,10 +12,14 @@ export function sha256(bytes: Uint8Array): Uint8Array {
 
 const tools = { sodium, sha256, allocate };
 
+export function mayTake(task: Task): boolean {
+  return spansItsBuffer(task.bytes) || (task.kind !== 'digest' && task.hasBufferToItself === true);
+}
+
 /** Does a task on the calling thread. It uses up the task's buffer just as another thread would. */
 export async function perform(task: Task): Promise<RunResult | null> {
   if (task.kind === 'digest') return digestChunks(sha256, task.bytes);
   const result = await (task.kind === 'seal' ? sealChunks : openChunks)(tools, task);
-  release(task.bytes);
+  if (mayTake(task)) release(new Uint8Array(task.bytes.buffer));
   return result;
 }

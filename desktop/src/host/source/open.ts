@@ -1,11 +1,11 @@
-import { fstatSync, type Stats } from 'node:fs';
-import { constants, open, type FileHandle } from 'node:fs/promises';
+import { closeSync, constants, fstatSync, open, read, type Stats } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { KeepsakeError } from '@keepsake/core';
 import type { OpenAsset, SourceAsset, SourceFile } from '@keepsake/core/ports/source';
 import { allocate } from '../buffers.ts';
 import { errnoOf } from '../errno.ts';
-import { stampOf, systemPath, versionOf, type Locator } from './places.ts';
+import { stampOf, systemPath, versionOf, type Locator, type Place } from './places.ts';
 
 /** A file that was swapped for a pipe since the scan would otherwise block for ever. */
 const FLAGS = constants.O_RDONLY | (constants.O_NONBLOCK ?? 0);
@@ -21,15 +21,25 @@ function sourceError(cause: unknown): KeepsakeError {
   return new KeepsakeError(isGone ? 'source_missing' : 'source_unreadable', {}, { cause });
 }
 
+// File handles cost three times as much as plain descriptors, which shows with many small files.
+const openDescriptor = promisify(open);
+const readDescriptor = promisify(read);
+
 async function readExactly(
-  handle: FileHandle,
+  descriptor: number,
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
   const bytes = allocate(length);
   try {
     for (let done = 0; done < length;) {
-      const { bytesRead } = await handle.read(bytes, done, length - done, offset + done);
+      const { bytesRead } = await readDescriptor(
+        descriptor,
+        bytes,
+        done,
+        length - done,
+        offset + done,
+      );
       if (bytesRead === 0) throw new KeepsakeError('source_changed');
       done += bytesRead;
     }
@@ -37,6 +47,41 @@ async function readExactly(
     throw sourceError(cause);
   }
   return bytes;
+}
+
+/** An asset's open files. They close after the last read, since the system reuses a descriptor. */
+class Descriptors {
+  private readonly all: number[] = [];
+  private reads = 0;
+  private isClosed = false;
+
+  get count(): number {
+    return this.all.length;
+  }
+
+  async open(place: Place): Promise<void> {
+    this.all.push(await openDescriptor(systemPath(place), FLAGS));
+  }
+
+  /** An open file's attributes are in memory, so a trip to the thread pool would only add cost. */
+  stats(): Stats[] {
+    return this.all.map((descriptor) => fstatSync(descriptor));
+  }
+
+  async read(index: number, offset: number, length: number): Promise<Uint8Array> {
+    if (this.isClosed) throw new KeepsakeError('cancelled');
+    this.reads++;
+    try {
+      return await readExactly(this.all[index]!, offset, length);
+    } finally {
+      if (--this.reads === 0 && this.isClosed) this.close();
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    if (this.reads === 0) for (const descriptor of this.all.splice(0)) closeSync(descriptor);
+  }
 }
 
 /** Opens an asset's files once they have been left alone for `settleMs`. */
@@ -48,22 +93,17 @@ export async function openAsset(
   const { sidecars = [], unreadable } = (asset.locator ?? {}) as Locator;
   if (unreadable) throw new KeepsakeError('source_unreadable');
   const parts = [{ place: asset.id, name: asset.name }, ...sidecars];
-  const handles: FileHandle[] = [];
-
-  // An open file's attributes are in memory, so a trip to the thread pool would only add to the cost.
-  const look = (): Stats[] => handles.map(({ fd }) => fstatSync(fd));
+  const descriptors = new Descriptors();
   const isAsScanned = (stats: Stats[]): boolean => versionOf(stats.map(stampOf)) === asset.version;
-  const close = async (): Promise<void> =>
-    void (await Promise.allSettled(handles.map((handle) => handle.close())));
 
   try {
-    for (const { place } of parts) handles.push(await open(systemPath(place), FLAGS));
-    let stats = look();
+    for (const { place } of parts) await descriptors.open(place);
+    let stats = descriptors.stats();
     const quietMs = Date.now() - Math.max(...stats.map(({ ctimeMs }) => ctimeMs));
     // A time far ahead comes from a wrong clock, such as a camera's, and says nothing.
     if (isAsScanned(stats) && Math.abs(quietMs) < settleMs) {
       await sleep(settleMs - Math.max(0, quietMs), undefined, { signal });
-      stats = look();
+      stats = descriptors.stats();
     }
     if (!isAsScanned(stats)) throw new KeepsakeError('source_changed');
 
@@ -72,13 +112,17 @@ export async function openAsset(
       name: parts[index]!.name,
       size,
       modifiedAt: Math.floor(mtimeMs),
-      read: (offset, length) => readExactly(handles[index]!, offset, length),
+      read: (offset, length) => descriptors.read(index, offset, length),
     }));
-    return { files, isUnchanged: async () => isAsScanned(look()), close };
+    return {
+      files,
+      isUnchanged: async () => isAsScanned(descriptors.stats()),
+      close: async () => descriptors.close(),
+    };
   } catch (cause) {
-    await close();
     const error = sourceError(cause);
-    const lostSidecar = error.code === 'source_missing' && handles.length > 0;
+    const lostSidecar = error.code === 'source_missing' && descriptors.count > 0;
+    descriptors.close();
     throw lostSidecar ? new KeepsakeError('source_changed') : error;
   }
 }
