@@ -2,7 +2,6 @@ export const MAX_ACTIVE_LINKS = 100;
 /** Uploads through one link that are unfinished or wait for the owner. */
 export const MAX_LINK_UPLOADS = 10_000;
 export const MAX_LINK_NOTE_CHARS = 4096;
-export const MAX_LINK_PASSWORD_LENGTH = 200;
 /** The page of a link is at this path, followed by the link's id. */
 export const COLLECT_PATH = '/collect/';
 

@@ -85,11 +85,18 @@ describe.each(ROUTE_TABLE)('$route.path', (row) => {
     ['no session', () => ''],
     ['only a pending challenge', () => `Bearer ${world.challenge}`],
     ['only a ticket', () => `Bearer ${world.owned.ticket}`],
+    ["only a link's id", () => `Bearer ${world.owned.link.id}.${world.owned.link.proof}`],
     ['a revoked session', () => `Bearer ${world.revokedToken}`],
   ])('opens nothing with %s', async (_, authorization) => {
     const reply = await callWith(authorization(), row);
     if (row.route.access === 'session') expect(reply).toBe('unauthorized');
     else expectStrangersReply(reply, row);
+  });
+
+  test("gives the holder of the owner's collect link nothing", async () => {
+    const reply = await callWith(`Bearer ${world.owned.link.pass}`, row);
+    if (row.route.access === 'session') expect(reply).toBe('unauthorized');
+    else expectStrangersReply(reply, { ...row, stranger: row.linkHolder ?? row.stranger });
   });
 
   test("gives another account nothing of the owner's", async () => {

@@ -37,6 +37,11 @@ export class ServerKey {
     return this.derive('fake-salt', email).subarray(0, SALT_BYTES).toString('base64url');
   }
 
+  /** Shows that its bearer was admitted to a collect link, so that no visit needs a row. */
+  linkPass(linkId: string): string {
+    return `${linkId}.${this.derive('link-pass', linkId).toString('base64url')}`;
+  }
+
   seal(accountId: string, secret: string): string {
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv(CIPHER, this.derive('totp', accountId), nonce, TAG);

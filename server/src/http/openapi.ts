@@ -25,11 +25,13 @@ function inputOf(route: Route): object {
   return { parameters };
 }
 
+const BEARER = { type: 'http', scheme: 'bearer' };
+
 function operation(route: Route): object {
   const output = content(jsonSchema(route.output, 'output'), route.frame === 'reply');
   return {
     summary: route.summary,
-    security: route.access === 'session' ? [{ session: [] }] : [],
+    security: route.access === 'public' ? [] : [{ [route.access]: [] }],
     ...inputOf(route),
     responses: {
       200: { description: 'Done', content: output },
@@ -49,7 +51,7 @@ export function openApiDocument(routes: Route[], apiVersion: number): object {
     info: { title: 'Keepsake', version: String(apiVersion) },
     paths,
     components: {
-      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      securitySchemes: { session: BEARER, link: BEARER },
       responses: { refusal },
     },
   };

@@ -20,6 +20,11 @@ export interface Caller {
   sessionId: string;
 }
 
+/** Someone who was admitted to a collect link that is still active. */
+export interface LinkHolder {
+  link: { id: string; ownerId: string; collectionId: string; canView: boolean };
+}
+
 export interface PublicCall<R extends Route> {
   input: InputOf<R>;
   ip: string;
@@ -27,16 +32,19 @@ export interface PublicCall<R extends Route> {
   userAgent: string | undefined;
 }
 
-export type Call<R extends Route> = PublicCall<R> & Caller;
+type CallerOf<R extends Route> = R['access'] extends 'link' ? LinkHolder : Caller;
 
-export interface Download<R extends Route> {
-  header: OutputOf<R>;
+export type Call<R extends Route> = PublicCall<R> & CallerOf<R>;
+
+export interface Download<Header> {
+  header: Header;
   length: number;
   content: Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 }
 
 export interface RouterOptions {
   authenticate(token: string): Promise<Caller | null>;
+  authenticateLink(pass: string): Promise<LinkHolder | null>;
   /** Awaited before a reply, so that none tells of a commit that a power cut could undo. */
   durable(): Promise<void>;
 }
@@ -54,7 +62,7 @@ async function readFrameHeader(body: BodyReader): Promise<unknown> {
 
 async function* joinFrame(
   head: Uint8Array,
-  content: Download<Route>['content'],
+  content: Download<unknown>['content'],
 ): AsyncGenerator<Uint8Array> {
   yield head;
   yield* content;
@@ -65,7 +73,7 @@ export class Router {
   readonly routes: Route[] = [];
   private readonly app: FastifyInstance;
   private readonly options: RouterOptions;
-  private readonly callers = new WeakMap<FastifyRequest, Caller>();
+  private readonly callers = new WeakMap<FastifyRequest, Caller | LinkHolder>();
   private readonly unsynced = new Map<string | undefined, Promise<void>>();
 
   constructor(app: FastifyInstance, options: RouterOptions) {
@@ -84,7 +92,7 @@ export class Router {
   }
 
   add<R extends Route>(route: R, handle: (call: Call<R>) => Promise<OutputOf<R>>): void {
-    this.mount(route, 'session', async (request) =>
+    this.mount(route, 'guarded', async (request) =>
       route.output.parse(await handle(this.call(route, request))),
     );
   }
@@ -94,7 +102,7 @@ export class Router {
     route: R,
     handle: (call: Call<R>, content: BodyReader) => Promise<OutputOf<R>>,
   ): void {
-    this.mount(route, 'session', async (request) => {
+    this.mount(route, 'guarded', async (request) => {
       if (request.mediaType !== FRAME_TYPE) throw new KeepsakeError('bad_request');
       if (Number(request.headers['content-length']) > MAX_FRAME_BYTES) {
         throw new KeepsakeError('request_too_large');
@@ -111,9 +119,9 @@ export class Router {
   /** For a route whose reply is a frame. `sent` resolves once the content is no longer needed. */
   addDownload<R extends Route>(
     route: R,
-    handle: (call: Call<R>, sent: Promise<void>) => Promise<Download<R>>,
+    handle: (call: Call<R>, sent: Promise<void>) => Promise<Download<OutputOf<R>>>,
   ): void {
-    this.mount(route, 'session', async (request, reply) => {
+    this.mount(route, 'guarded', async (request, reply) => {
       const sent = new Promise<void>((resolve) => {
         if (reply.raw.destroyed) resolve();
         else reply.raw.once('close', resolve);
@@ -131,7 +139,7 @@ export class Router {
     input: unknown = route.method === 'GET' ? request.query : request.body,
   ): Call<R> {
     return {
-      ...this.callers.get(request)!,
+      ...(this.callers.get(request) as CallerOf<R>),
       input: parseInput(route.input, input) as InputOf<R>,
       ip: request.ip,
       origin: request.headers.origin,
@@ -141,10 +149,12 @@ export class Router {
 
   private mount(
     route: Route,
-    access: Route['access'],
+    expected: 'public' | 'guarded',
     answer: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
   ): void {
-    if (route.access !== access) throw new Error(`${route.path} has ${route.access} access`);
+    const { access } = route;
+    if ((access === 'public') !== (expected === 'public'))
+      throw new Error(`${route.path} has ${access} access`);
     this.routes.push(route);
     this.app.route({
       method: route.method,
@@ -153,7 +163,7 @@ export class Router {
       // Before the body is read, so that a stranger cannot make us buffer one.
       onRequest: async (request, reply) => {
         void reply.header('cache-control', 'no-store');
-        if (access === 'session') this.callers.set(request, await this.identify(request));
+        if (access !== 'public') this.callers.set(request, await this.identify(route, request));
       },
       handler: (request, reply) =>
         answer(request, reply).finally(() => this.settle(route, request)),
@@ -162,7 +172,8 @@ export class Router {
 
   /** A call that only reads waits for its own account's commits, and not for everyone's. */
   private async settle(route: Route, request: FastifyRequest): Promise<void> {
-    const accountId = this.callers.get(request)?.accountId;
+    const caller = this.callers.get(request);
+    const accountId = caller && ('link' in caller ? caller.link.ownerId : caller.accountId);
     if (route.method === 'GET' || route.frame === 'reply') return this.unsynced.get(accountId);
     const synced = this.options.durable();
     this.unsynced.set(accountId, synced);
@@ -171,9 +182,10 @@ export class Router {
     });
   }
 
-  private async identify(request: FastifyRequest): Promise<Caller> {
+  private async identify({ access }: Route, request: FastifyRequest): Promise<Caller | LinkHolder> {
     const token = /^Bearer (\S{1,512})$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await this.options.authenticate(token));
+    const check = access === 'link' ? 'authenticateLink' : 'authenticate';
+    const caller = token && (await this.options[check](token));
     if (!caller) throw new KeepsakeError('unauthorized');
     return caller;
   }

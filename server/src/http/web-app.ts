@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { KeepsakeError } from '@keepsake/protocol';
+import { COLLECT_CSP, COLLECT_PATH, KeepsakeError } from '@keepsake/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 /** The build puts a hash of each file's content in the names under these folders. */
@@ -33,6 +33,11 @@ export async function serveWebApp(app: FastifyInstance, webDir: string | null): 
   }
   app.setNotFoundHandler((request, reply) => {
     if (!wantsPage(request)) throw new KeepsakeError('not_found');
+    if (built && request.url.startsWith(COLLECT_PATH)) {
+      return reply
+        .headers({ 'content-security-policy': COLLECT_CSP, 'x-robots-tag': 'noindex' })
+        .sendFile('collect.html');
+    }
     if (built) return reply.sendFile('index.html');
     return reply.code(404).send('This Keepsake server was started without the web app.');
   });

@@ -5,9 +5,12 @@ import {
   sealedLength,
   splitRun,
   type InputOf,
+  type OutputOf,
   type readFiles,
 } from '@keepsake/protocol';
 import pLimit from 'p-limit';
+import { byId, forIds } from '../database/batches.ts';
+import type { Db } from '../database/tables.ts';
 import type { Download } from '../http/router.ts';
 import { readableFiles } from '../library/access.ts';
 import { Allowance } from '../storage/allowance.ts';
@@ -22,7 +25,23 @@ const LARGE_READS_AT_ONCE = 4;
 const SMALL_READS_AT_ONCE = 16;
 
 type FileRun = InputOf<typeof readFiles>['runs'][number];
-type Reply = Download<typeof readFiles>;
+type Reply = Download<OutputOf<typeof readFiles>>;
+
+/** Guests' finished uploads, which their owner must check before they become files. */
+async function deliveredTo(
+  db: Db,
+  accountId: string,
+  ids: string[],
+): Promise<Map<string, { size: number }>> {
+  const uploads = await forIds(ids, (batch) =>
+    db
+      .selectFrom('deliveries')
+      .innerJoin('uploads', 'uploads.id', 'deliveries.id')
+      .select(['uploads.id', 'uploads.owner_id', 'uploads.size'])
+      .where('deliveries.id', 'in', batch),
+  );
+  return byId(uploads.filter((upload) => upload.owner_id === accountId));
+}
 
 export class Downloads {
   private readonly context: StorageContext;
@@ -35,9 +54,9 @@ export class Downloads {
     this.context = context;
   }
 
-  /** `sent` resolves once the reply has left. */
-  async read(accountId: string, runs: FileRun[], sent: Promise<void>): Promise<Reply> {
-    const lengths = await this.lengthsOf(accountId, runs);
+  /** The reader is an account, or a link that may view. `sent` resolves once the reply has left. */
+  async read(readerId: string, runs: FileRun[], sent: Promise<void>): Promise<Reply> {
+    const lengths = await this.lengthsOf(readerId, runs);
     const total = lengths.reduce((sum, length) => sum + length, 0);
     if (total > MAX_CONTENT_BYTES) throw new KeepsakeError('request_too_large');
 
@@ -61,11 +80,17 @@ export class Downloads {
   }
 
   /** Zero for a run that the caller cannot have. */
-  private async lengthsOf(accountId: string, runs: FileRun[]): Promise<number[]> {
+  private async lengthsOf(readerId: string, runs: FileRun[]): Promise<number[]> {
     const ids = runs.map((run) => run.fileId);
-    const files = await readableFiles(this.context.db, accountId, ids);
+    const { db } = this.context;
+    const files = await readableFiles(db, readerId, ids);
+    const delivered = await deliveredTo(
+      db,
+      readerId,
+      ids.filter((id) => !files.has(id)),
+    );
     return runs.map((run) => {
-      const size = files.get(run.fileId)?.size ?? 0;
+      const size = (files.get(run.fileId) ?? delivered.get(run.fileId))?.size ?? 0;
       return run.first + run.count <= chunkCount(size) ? sealedLength(size, run) : 0;
     });
   }

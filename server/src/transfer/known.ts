@@ -1,4 +1,4 @@
-import type { InputOf, sendUploads } from '@keepsake/protocol';
+import type { InputOf, UploadEnd, sendUploads } from '@keepsake/protocol';
 import { sql } from 'kysely';
 import { byId, forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
@@ -8,7 +8,16 @@ import { piecesNear } from '../storage/pieces.ts';
 import type { PieceRow } from '../storage/schema.ts';
 import type { UploadRow } from './schema.ts';
 
-export type UploadRequest = InputOf<typeof sendUploads>;
+/** A guest completes an upload with a note for the owner, in place of a file. */
+export type UploadRequest = Omit<InputOf<typeof sendUploads>, 'complete'> & {
+  complete: (UploadEnd & { note?: string })[];
+};
+
+/** The account that is charged, and the link if it is a guest who sends. */
+export interface Sender {
+  accountId: string;
+  linkId: string | null;
+}
 
 export interface KnownItem {
   /** The caller's, and not purged. */
@@ -20,10 +29,12 @@ export interface KnownItem {
 /** All that the database holds about what one request names. Other accounts' rows are included. */
 export interface Known {
   libraryId: string | undefined;
-  /** The caller's open uploads, and how much of them is repairs. */
+  /** The sender's open uploads, and how much of them is repairs. */
   open: { count: number; repairBytes: number };
   previewBytes: number;
   uploads: Map<string, UploadRow>;
+  /** For a guest: the named uploads that were already handed to an owner. */
+  delivered: Set<string>;
   /** By their own ids, and by those of the uploads that repaired them. */
   files: Map<string, { id: string; owner_id: string; size: number }>;
   pieces: Map<string, PieceRow[]>;
@@ -65,20 +76,30 @@ async function knownItems(tx: Db, accountId: string, ids: string[]): Promise<Kno
   return items;
 }
 
-function countOpen(tx: Db, accountId: string): Promise<Known['open']> {
+/** Guests are counted apart, so that they can never use up the room for the owner's backup. */
+function countOpen(tx: Db, { accountId, linkId }: Sender): Promise<Known['open']> {
   const repairBytes = sql<number>`coalesce(sum(case when kind = 'repair' then size end), 0)`;
   return tx
     .selectFrom('uploads')
     .select(({ fn }) => [fn.countAll<number>().as('count'), repairBytes.as('repairBytes')])
     .where('owner_id', '=', accountId)
+    .where('link_id', linkId === null ? 'is' : '=', linkId)
     .executeTakeFirstOrThrow();
 }
 
-export async function loadKnown(tx: Db, quota: QuotaRow, request: UploadRequest): Promise<Known> {
-  const accountId = quota.account_id;
+export async function loadKnown(
+  tx: Db,
+  quota: QuotaRow,
+  sender: Sender,
+  request: UploadRequest,
+): Promise<Known> {
+  const { accountId, linkId } = sender;
   const ids = namedIds(request);
   const uploads = byId(
     await forIds(ids, (batch) => tx.selectFrom('uploads').selectAll().where('id', 'in', batch)),
+  );
+  const delivered = await forIds(linkId === null ? [] : ids, (batch) =>
+    tx.selectFrom('deliveries').select('id').where('id', 'in', batch),
   );
   const repairs = request.create.flatMap((start) => start.repairs ?? []);
   const resumed = request.runs.filter(({ id }) => uploads.get(id)?.received);
@@ -94,9 +115,10 @@ export async function loadKnown(tx: Db, quota: QuotaRow, request: UploadRequest)
   );
   return {
     libraryId: newFiles.length > 0 ? await libraryIdOf(tx, accountId) : undefined,
-    open: request.create.length > 0 ? await countOpen(tx, accountId) : { count: 0, repairBytes: 0 },
+    open: request.create.length > 0 ? await countOpen(tx, sender) : { count: 0, repairBytes: 0 },
     previewBytes: quota.preview_bytes,
     uploads,
+    delivered: new Set(delivered.map(({ id }) => id)),
     files: await knownFiles(tx, [...ids.filter((id) => !uploads.has(id)), ...repairs]),
     pieces: await piecesNear(
       tx,

@@ -7,11 +7,12 @@ import {
   type Usage,
   type uploadProgress,
 } from '@keepsake/protocol';
+import type { DeleteQueryBuilder, DeleteResult } from 'kysely';
 import { DAY } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { forIds } from '../database/batches.ts';
-import type { Db } from '../database/tables.ts';
-import { charge, readUsage, totalCharged, withAccount } from '../quota/quota.ts';
+import type { Db, Tables } from '../database/tables.ts';
+import { charge, readUsage, withAccount } from '../quota/quota.ts';
 import { dropPieces } from '../storage/pieces.ts';
 import type { UploadRow } from './schema.ts';
 
@@ -20,7 +21,7 @@ async function release(tx: Db, accountId: string, dropped: UploadRow[]): Promise
     tx,
     dropped.map(({ id }) => id),
   );
-  await charge(tx, accountId, { reserved: -totalCharged(dropped) });
+  await charge(tx, accountId, { reserved: -dropped.reduce((sum, { held }) => sum + held, 0) });
 }
 
 async function dropWhere(
@@ -43,13 +44,34 @@ export function dropRepairsOf(tx: Db, accountId: string, fileIds: string[]): Pro
   return dropWhere(tx, accountId, 'repairs', fileIds);
 }
 
+export function dropUploads(tx: Db, accountId: string, ids: string[]): Promise<void> {
+  return dropWhere(tx, accountId, 'id', ids);
+}
+
+/** A guest's finished upload waits for the owner, however long that takes. */
+function deleteUnfinished(
+  tx: Db,
+  accountId: string,
+): DeleteQueryBuilder<Tables, 'uploads', DeleteResult> {
+  const delivered = tx.selectFrom('deliveries').select('id').where('owner_id', '=', accountId);
+  return tx
+    .deleteFrom('uploads')
+    .where('owner_id', '=', accountId)
+    .where('id', 'not in', delivered);
+}
+
+export async function dropUnfinishedOf(tx: Db, accountId: string, linkId: string): Promise<void> {
+  const unfinished = deleteUnfinished(tx, accountId).where('link_id', '=', linkId);
+  await release(tx, accountId, await unfinished.returningAll().execute());
+}
+
 export function cancel(
   { db, settings }: Pick<Context, 'db' | 'settings'>,
   accountId: string,
   ids: string[],
 ): Promise<Usage> {
   return withAccount(db, accountId, async (tx) => {
-    await dropWhere(tx, accountId, 'id', ids);
+    await dropUploads(tx, accountId, ids);
     return readUsage(tx, settings, accountId);
   });
 }
@@ -67,9 +89,7 @@ export async function dropAbandonedUploads({
     .execute();
   for (const { owner_id: ownerId } of owners) {
     await withAccount(db, ownerId, async (tx) => {
-      const dropped = await tx
-        .deleteFrom('uploads')
-        .where('owner_id', '=', ownerId)
+      const dropped = await deleteUnfinished(tx, ownerId)
         .where('touched_at', '<=', cutoff)
         .returningAll()
         .execute();

@@ -11,6 +11,10 @@ export interface UploadRow {
   /** How many of its chunks have arrived. */
   received: number;
   touched_at: number;
+  /** The collect link through which a guest sends it. */
+  link_id: string | null;
+  /** The quota that it holds: all of its size from the start, or for a guest what has arrived. */
+  held: number;
 }
 
 export interface TransferTables {
@@ -30,6 +34,8 @@ export const transferMigrations: Migrations = {
         .addColumn('repairs', 'text')
         .addColumn('received', 'integer', required)
         .addColumn('touched_at', 'bigint', required)
+        .addColumn('link_id', 'text')
+        .addColumn('held', 'bigint', required)
         .execute();
       await db.schema.createIndex('uploads_by_owner').on('uploads').column('owner_id').execute();
     },

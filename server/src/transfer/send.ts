@@ -3,24 +3,18 @@ import type { Context } from '../context.ts';
 import { batches, forIds, insertAll } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
 import { recordChange } from '../library/changes.ts';
-import { charge, totalPreviews, usageOf, withAccount } from '../quota/quota.ts';
+import { requireActiveLink } from '../links/active.ts';
+import { charge, holdUsage, totalPreviews, withAccount } from '../quota/quota.ts';
 import type { Locations } from '../storage/locations.ts';
 import { commitObject } from '../storage/objects.ts';
 import { dropPieces } from '../storage/pieces.ts';
 import type { Received } from './intake.ts';
-import { loadKnown, namedIds, type Known, type UploadRequest } from './known.ts';
+import { loadKnown, namedIds, type Known, type Sender, type UploadRequest } from './known.ts';
 import type { UploadRow } from './schema.ts';
 import { UploadPlan } from './upload-plan.ts';
 
-async function saveUploads(
-  tx: Db,
-  accountId: string,
-  known: Known,
-  plan: UploadPlan,
-): Promise<void> {
-  const closed = [...known.uploads.values()]
-    .filter(({ id, owner_id }) => owner_id === accountId && !plan.open.has(id))
-    .map(({ id }) => id);
+async function saveUploads(tx: Db, known: Known, plan: UploadPlan): Promise<void> {
+  const closed = [...plan.closed].filter((id) => known.uploads.has(id));
   await forIds(closed, (batch) => tx.deleteFrom('uploads').where('id', 'in', batch));
   await dropPieces(
     tx,
@@ -33,6 +27,7 @@ async function saveUploads(
       .onConflict((open) =>
         open.column('id').doUpdateSet(({ ref }) => ({
           received: ref('excluded.received'),
+          held: ref('excluded.held'),
           touched_at: ref('excluded.touched_at'),
         })),
       )
@@ -54,15 +49,18 @@ export interface Applied extends OutputOf<typeof sendUploads> {
 /** Applies a request whose content is already durable, in one transaction. */
 export function applyUploads(
   context: Pick<Context, 'db' | 'clock' | 'settings'> & { locations: Locations },
-  accountId: string,
+  sender: Sender,
   request: UploadRequest,
   received: Received | null,
 ): Promise<Applied> {
+  const { accountId, linkId } = sender;
   return withAccount(context.db, accountId, async (tx, quota) => {
     const now = context.clock.now();
-    const before = usageOf(quota, context.settings);
-    const known = await loadKnown(tx, quota, request);
-    const plan = new UploadPlan(accountId, now, before, known);
+    // The link may have ended while the content was on its way.
+    if (linkId !== null) await requireActiveLink(tx, now, linkId);
+    const before = await holdUsage(tx, context.settings, quota);
+    const known = await loadKnown(tx, quota, sender, request);
+    const plan = new UploadPlan(sender, now, before, known);
     for (const start of request.create) plan.create(start);
     for (const piece of received?.pieces ?? []) plan.receive(piece);
     for (const end of request.complete) plan.complete(end);
@@ -71,7 +69,8 @@ export function applyUploads(
     const keptBytes = pieces.reduce((sum, piece) => sum + piece.length, 0);
     if (received) await commitObject(tx, context.locations, received.draft, keptBytes);
     await insertAll(tx, 'pieces', pieces);
-    await saveUploads(tx, accountId, known, plan);
+    await saveUploads(tx, known, plan);
+    await insertAll(tx, 'deliveries', plan.deliveries);
     await insertAll(tx, 'items', plan.items);
     await insertAll(tx, 'files', plan.files);
     for (const repair of plan.repairs) await swapContent(tx, repair);

@@ -3,23 +3,25 @@ import {
   KeepsakeError,
   MAX_FILES_PER_ITEM,
   MAX_FILE_BYTES,
+  MAX_LINK_UPLOADS,
   MAX_OPEN_UPLOADS,
   MAX_PREVIEWS_PER_ITEM,
   MAX_PREVIEW_BYTES,
   chunkCount,
+  plainLength,
   sealedLength,
   type NewFile,
-  type UploadEnd,
   type UploadResult,
   type UploadStart,
   type Usage,
 } from '@keepsake/protocol';
 import { itemRow } from '../library/items.ts';
 import type { FileRow, ItemRow } from '../library/schema.ts';
+import type { DeliveryRow } from '../links/schema.ts';
 import { chargedBytes } from '../quota/quota.ts';
 import { uncovered } from '../storage/pieces.ts';
 import type { PieceRow } from '../storage/schema.ts';
-import type { Known } from './known.ts';
+import type { Known, Sender, UploadRequest } from './known.ts';
 import type { UploadRow } from './schema.ts';
 
 type Refusal = Extract<UploadResult, { state: 'refused' }>['error'];
@@ -29,25 +31,33 @@ export class UploadPlan {
   readonly usage: Usage;
   /** The named uploads that stay open. */
   readonly open = new Map<string, UploadRow>();
+  /** Uploads that were open, and are no longer. */
+  readonly closed = new Set<string>();
   /** Uploads whose content is thrown away. */
   readonly dropped = new Set<string>();
   readonly items: ItemRow[] = [];
   readonly files: FileRow[] = [];
   readonly repairs: UploadRow[] = [];
+  readonly deliveries: DeliveryRow[] = [];
 
   private readonly accountId: string;
+  private readonly linkId: string | null;
   private readonly now: number;
   private readonly known: Known;
   private readonly results = new Map<string, UploadResult>();
   private readonly arrived: PieceRow[] = [];
 
-  constructor(accountId: string, now: number, usage: Usage, known: Known) {
+  constructor({ accountId, linkId }: Sender, now: number, usage: Usage, known: Known) {
     this.accountId = accountId;
+    this.linkId = linkId;
     this.now = now;
     this.usage = { ...usage };
     this.known = known;
     for (const upload of known.uploads.values()) {
-      if (upload.owner_id === accountId) this.open.set(upload.id, { ...upload });
+      // A guest reaches only the link's own unfinished uploads.
+      const inReach =
+        linkId === null || (upload.link_id === linkId && !known.delivered.has(upload.id));
+      if (upload.owner_id === accountId && inReach) this.open.set(upload.id, { ...upload });
     }
   }
 
@@ -60,7 +70,8 @@ export class UploadPlan {
     const result = this.results.get(id);
     if (result) return result;
     if (this.open.has(id)) return { id, state: 'open' };
-    if (this.known.files.get(id)?.owner_id === this.accountId) return { id, state: 'stored' };
+    const isListed = this.known.files.get(id)?.owner_id === this.accountId;
+    if (isListed || this.known.delivered.has(id)) return { id, state: 'stored' };
     return { id, state: 'refused', error: 'not_found' };
   }
 
@@ -69,13 +80,24 @@ export class UploadPlan {
     if ((kind === 'repair') !== (repairs !== null)) {
       throw new KeepsakeError('bad_request', { field: 'create' });
     }
-    const { uploads, files } = this.known;
-    if (uploads.has(id) || files.has(id) || this.open.has(id) || this.results.has(id)) return;
+    const { uploads, files, delivered } = this.known;
+    if ([uploads, files, delivered, this.open, this.results].some((ids) => ids.has(id))) return;
     const error = this.whyNotCreate(start);
     if (error) return this.refuse(id, error);
-    const owner_id = this.accountId;
-    this.open.set(id, { id, owner_id, kind, size, repairs, received: 0, touched_at: this.now });
-    this.usage.reservedBytes += chargedBytes(start);
+    // A guest's word for a size reserves nothing, or one request could fill the owner's quota.
+    const held = this.linkId === null ? chargedBytes(start) : 0;
+    const sender = { owner_id: this.accountId, link_id: this.linkId };
+    this.open.set(id, {
+      id,
+      ...sender,
+      kind,
+      size,
+      repairs,
+      held,
+      received: 0,
+      touched_at: this.now,
+    });
+    this.usage.reservedBytes += held;
     if (kind === 'repair') this.known.open.repairBytes += size;
     if (kind === 'preview') this.known.previewBytes += size;
   }
@@ -89,15 +111,23 @@ export class UploadPlan {
     }
     const held = this.known.pieces.get(upload.id) ?? [];
     const fresh = uncovered(piece, held);
+    if (upload.link_id !== null) {
+      const bytes = fresh.reduce((sum, run) => sum + plainLength(upload.size, run), 0);
+      if (bytes > 0 && !this.hasRoomFor(bytes))
+        return this.drop({ id: upload.id, state: 'refused', error: 'quota_exceeded' });
+      upload.held += bytes;
+      this.usage.reservedBytes += bytes;
+    }
     this.known.pieces.set(upload.id, [...held, ...fresh]);
     this.arrived.push(...fresh);
     for (const { count } of fresh) upload.received += count;
     upload.touched_at = this.now;
   }
 
-  complete({ id, file }: UploadEnd): void {
+  complete({ id, file, note }: UploadRequest['complete'][number]): void {
     if (this.resultFor(id).state === 'stored') return;
     const upload = this.open.get(id);
+    if (this.linkId !== null) return upload && this.deliver(upload, note!);
     if (
       upload &&
       ((upload.kind === 'repair') === !!file || (upload.kind === 'preview' && file?.item))
@@ -119,6 +149,18 @@ export class UploadPlan {
     else this.repairs.push(upload);
   }
 
+  /** The upload keeps its row and its quota, until the owner completes or drops it. */
+  private deliver({ id, owner_id, link_id, size, received }: UploadRow, note: string): void {
+    if (received < chunkCount(size)) return this.refuse(id, 'incomplete_upload');
+    this.deliveries.push({ id, owner_id, link_id: link_id!, size, note });
+    this.results.set(id, { id, state: 'stored' });
+  }
+
+  private hasRoomFor(bytes: number): boolean {
+    const { usedBytes, reservedBytes, quotaBytes } = this.usage;
+    return usedBytes + reservedBytes + bytes <= quotaBytes;
+  }
+
   private whyNotCreate(start: UploadStart): Refusal | undefined {
     const { kind, size, repairs } = start;
     if (size > (kind === 'preview' ? MAX_PREVIEW_BYTES : MAX_FILE_BYTES)) return 'file_too_large';
@@ -127,13 +169,12 @@ export class UploadPlan {
       const same = target?.id === repairs && target.size === size;
       if (!same || target.owner_id !== this.accountId) return 'not_found';
     }
-    const { usedBytes, reservedBytes, quotaBytes } = this.usage;
-    if (kind === 'content' && usedBytes + reservedBytes + size > quotaBytes)
-      return 'quota_exceeded';
+    const { usedBytes, quotaBytes } = this.usage;
+    if (kind === 'content' && !this.hasRoomFor(size)) return 'quota_exceeded';
     // Repairs and previews cost no quota, and must not become a way around it.
     const { open, previewBytes } = this.known;
     const full =
-      open.count >= MAX_OPEN_UPLOADS ||
+      open.count >= (this.linkId === null ? MAX_OPEN_UPLOADS : MAX_LINK_UPLOADS) ||
       (kind === 'repair' && open.repairBytes + size > usedBytes + MAX_FILE_BYTES) ||
       (kind === 'preview' && previewBytes + size > Math.max(quotaBytes, FREE_QUOTA_BYTES));
     return full ? 'limit_reached' : undefined;
@@ -174,6 +215,7 @@ export class UploadPlan {
 
   private close(upload: UploadRow): void {
     this.open.delete(upload.id);
-    this.usage.reservedBytes -= chargedBytes(upload);
+    this.closed.add(upload.id);
+    this.usage.reservedBytes -= upload.held;
   }
 }

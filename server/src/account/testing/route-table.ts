@@ -2,6 +2,8 @@ import * as api from '@keepsake/protocol';
 import type { InputOf, Route } from '@keepsake/protocol';
 import { expect } from 'vitest';
 import { PLAN_ROWS } from '../../family/testing/route-rows.ts';
+import { LINK_ROWS } from '../../links/testing/route-rows.ts';
+import { MODEL_ROWS } from '../../models/testing/route-rows.ts';
 import { newId } from '../secrets.ts';
 import { newPasswordLock, newPhraseLock, random } from './person.ts';
 import type { Owned } from './world.ts';
@@ -12,6 +14,8 @@ export interface Row {
   input(owned: Owned): unknown;
   /** What the other account gets: the code of a refusal, or a reply that contains this. */
   stranger: string | object;
+  /** For a link's own routes: what the holder of the owner's write-only link gets. */
+  linkHolder?: string | object;
 }
 
 function row<R extends Route>(
@@ -98,9 +102,15 @@ export const ROUTE_TABLE: Row[] = [
   ),
   row(api.uploadProgress, ({ uploadId }) => ({ id: uploadId }), 'not_found'),
   row(api.cancelUploads, ({ uploadId }) => ({ ids: [uploadId] }), {}),
-  row(api.readFiles, ({ fileId }) => ({ runs: [{ fileId, first: 0, count: 1 }] }), {
-    runs: [{ state: 'not_found', length: 0 }],
-  }),
+  row(
+    api.readFiles,
+    ({ fileId, link }) => ({
+      runs: [fileId, link.deliveryId].map((id) => ({ fileId: id, first: 0, count: 1 })),
+    }),
+    {
+      runs: Array(2).fill({ state: 'not_found', length: 0 }),
+    },
+  ),
 
   row(api.readDocument, ({ documentId }) => ({ id: documentId, known: 0 }), { document: null }),
   row(
@@ -110,6 +120,8 @@ export const ROUTE_TABLE: Row[] = [
   ),
 
   ...PLAN_ROWS,
+  ...LINK_ROWS,
+  ...MODEL_ROWS,
 ];
 
 /** Addresses outside the API. None knows of accounts. */

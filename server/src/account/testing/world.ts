@@ -2,6 +2,7 @@ import { signUpForTest } from '@keepsake/core/account/testing/accounts';
 import * as api from '@keepsake/protocol';
 import { noise, writeFile } from '../../../../testing/files.ts';
 import { Device } from '../../../../testing/rig.ts';
+import { linkOf } from '../../links/testing/route-rows.ts';
 import type { StandIn } from '../../testing/stand-in.ts';
 import { newId } from '../secrets.ts';
 import { STEP_MS, codeAt } from './authenticator.ts';
@@ -32,6 +33,7 @@ async function libraryOf(owner: Person) {
   const documentId = newId();
   await owner.call(api.putDocument, { id: documentId, replaces: 0, revision: 1, record: random() });
   return {
+    ...(await linkOf(owner, { record, signature })),
     documentId,
     libraryId: id,
     library: { record, signature },
