@@ -1,0 +1,70 @@
+import type { ActionQueue } from '../actions/queue.ts';
+import { coalesce } from '../flow/coalesce.ts';
+import { Adoption } from './adoption.ts';
+import type { LinksApi } from './api.ts';
+import { openLedger } from './ledger.ts';
+import { Links } from './links.ts';
+import type { PlaceTools } from './place.ts';
+
+interface Parts extends PlaceTools {
+  actions: Pick<ActionQueue, 'flush'>;
+  automatic: boolean;
+}
+
+export async function openLinks(parts: Parts): Promise<{ api: LinksApi; close(): Promise<void> }> {
+  const { scope, library, actions, automatic } = parts;
+  const ledger = await openLedger(scope);
+  const links = new Links(scope, library, ledger);
+  const adoption = new Adoption(parts, ledger);
+  const announce = (): void => scope.events.emit('links', null);
+  let waiting = 0;
+  let underWay: Promise<unknown> = Promise.resolve();
+
+  const round = coalesce(async () => {
+    // First, so that nothing new is wrapped under a key which an ended link still holds.
+    await links.tidy();
+    if (waiting > 0) await adoption.run();
+  });
+
+  function start(): Promise<void> {
+    const started = round();
+    // The next sync tries again whatever held this round up.
+    underWay = started.catch(() => undefined);
+    return started;
+  }
+
+  library.afterSync.add(({ linkUploads }) => {
+    if (linkUploads !== waiting) announce();
+    waiting = linkUploads;
+    if (automatic && !scope.signal.aborted && (waiting > 0 || links.hasAny)) void start();
+  });
+
+  return {
+    api: {
+      list: async (albumId) =>
+        (await links.list()).filter((link) => link.albumId === (albumId ?? link.albumId)),
+      async create(settings) {
+        // The album may be so new that the server has not heard of it.
+        await actions.flush();
+        await library.sync();
+        return links.create(settings).finally(announce);
+      },
+      disable: (id) => links.disable(id).finally(announce),
+      async collect() {
+        const before = { ...adoption.totals };
+        const since = (key: keyof typeof before): number => adoption.totals[key] - before[key];
+        adoption.forgetFailures();
+        await library.sync();
+        await start();
+        await library.sync();
+        return {
+          added: since('added'),
+          duplicates: since('duplicates'),
+          refused: since('refused'),
+          waiting,
+        };
+      },
+    },
+    close: async () => void (await underWay),
+  };
+}

@@ -1,0 +1,84 @@
+import { KeepsakeError } from '@keepsake/protocol';
+import { KnownFiles } from '../backup/known-files.ts';
+import { randomId } from '../crypto/ids.ts';
+import type { Library } from '../library/library.ts';
+import { confirmed, patched } from '../library/patch.ts';
+import type { StoredItem } from '../library/stored-item.ts';
+import { couldBeLiveHalf } from '../media/live-pair.ts';
+import type { AccountScope } from '../scope.ts';
+import { accepted } from '../transfer/content.ts';
+import type { Uploader } from '../transfer/uploader.ts';
+import type { Inspected } from './inspect.ts';
+
+export interface PlaceTools {
+  scope: AccountScope;
+  library: Library;
+  uploader: Uploader;
+}
+
+/** Gives a checked upload its place in the library and the album. Each step can be repeated. */
+export class Placer {
+  private readonly tools: PlaceTools;
+  private readonly known: KnownFiles;
+
+  constructor(tools: PlaceTools) {
+    this.tools = tools;
+    this.known = new KnownFiles(tools.scope.db, tools.library.store);
+  }
+
+  async place(file: Inspected, linkId: string, albumId: string): Promise<'added' | 'duplicates'> {
+    const { albums, collections } = this.tools.library;
+    const existing = await this.holderOf(file);
+    const item = existing ?? (await this.store(file, linkId));
+    // An album that was deleted meanwhile leaves the item in the gallery.
+    if (collections.get(albumId)?.deleted === false) await albums.add(albumId, [item.id]);
+    return existing ? 'duplicates' : 'added';
+  }
+
+  /** The item that safely holds this content, so that the guest's copy can go. */
+  private async holderOf({ size, contentHash }: Inspected): Promise<StoredItem | null> {
+    const { store } = this.tools.library;
+    const itemId = await this.known.itemIdOf(size, contentHash);
+    const item = itemId && (await store.item(itemId));
+    if (!item || (await store.lostAmong([item.id])).size > 0) return null;
+    // The guest's may be the only good copy, so it waits until this one is repaired or deleted.
+    const copy = item.files.find(({ record }) => record.contentHash === contentHash)!;
+    if ((await store.damagedFileIds(item.id)).includes(copy.id)) throw new KeepsakeError('damaged');
+    return confirmed(item).record.trashedAt === undefined ? item : this.outOfTrash(item);
+  }
+
+  /** It comes back as a new upload would, so a guest cannot return it to its other albums. */
+  private async outOfTrash({ id }: StoredItem): Promise<StoredItem | null> {
+    const { albums, items, store } = this.tools.library;
+    for (const album of (await albums.ofItems([id])).get(id) ?? [])
+      await albums.remove(album.id, [id]);
+    await items.update([id], (record) => patched(record, { trashedAt: null }));
+    const item = await store.item(id);
+    return item && confirmed(item).record.trashedAt === undefined ? item : null;
+  }
+
+  /** Completes the guest's upload as the owner's own, so its bytes are not sent again. */
+  private async store(file: Inspected, linkId: string): Promise<StoredItem> {
+    const { scope, library, uploader } = this.tools;
+    const { id, key, size, contentHash, name, modifiedAt, facts } = file;
+    const half = couldBeLiveHalf(facts)
+      ? await this.known.otherHalf({ name, facts }, linkId)
+      : null;
+    const { listing } = uploader.describe(
+      { fileId: id, key, size, contentHash },
+      { role: half && facts.kind === 'video' ? 'motion' : 'original', name, modifiedAt, facts },
+      half
+        ? { itemId: half.id }
+        : {
+            itemId: randomId(scope.host.crypto.sodium),
+            start: { revision: 1, record: { linkId } },
+          },
+    );
+    accepted(await uploader.channel.send({ id, complete: { file: listing } }));
+    // Another device may have completed it first, so only the server's record counts.
+    await library.sync();
+    const item = await this.holderOf(file);
+    if (!item) throw new KeepsakeError('bad_reply');
+    return item;
+  }
+}
