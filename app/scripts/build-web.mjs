@@ -18,6 +18,9 @@ const { values, positionals } = parseArgs({
 const target = path.resolve(positionals[0] ?? path.join(appDir, 'dist/web'));
 const staging = `${target}.${process.pid}.partial`;
 
+/** The collect page needs the server anyway, and the models' worker caches the one runtime it uses. */
+const NOT_PRECACHED = /[\\/](collect\.\w+|litert_wasm[^\\/]*\.wasm)$/;
+
 /** The build replaces its folder, so that folder must hold nothing but an earlier build. */
 async function checkTarget() {
   if (!existsSync(target) || existsSync(path.join(target, 'service-worker.js'))) return;
@@ -48,6 +51,11 @@ async function finishPage(workersUrl) {
   await rm(path.join(staging, 'metadata.json'), { force: true });
 }
 
+async function finishCollectPage(workersUrl) {
+  const file = path.join(staging, 'collect.html');
+  await writeFile(file, (await readFile(file, 'utf8')).replaceAll('%WORKERS%', workersUrl));
+}
+
 async function builtFiles() {
   const entries = await readdir(staging, { recursive: true, withFileTypes: true });
   return entries.filter((one) => one.isFile()).map((one) => path.join(one.parentPath, one.name));
@@ -70,9 +78,13 @@ async function compress(file) {
 try {
   await checkTarget();
   exportPage();
-  await finishPage(await bundleWorkers(staging, { minify: !values.quick }));
+  const pages = { collect: path.join(appDir, 'src/collect/main.tsx') };
+  const workersUrl = await bundleWorkers(staging, { minify: !values.quick, pages });
+  await finishPage(workersUrl);
+  await finishCollectPage(workersUrl);
   const files = (await builtFiles()).sort();
-  await bundleServiceWorker(staging, await Promise.all(files.map(precacheEntry)));
+  const offline = files.filter((file) => !NOT_PRECACHED.test(file));
+  await bundleServiceWorker(staging, await Promise.all(offline.map(precacheEntry)));
   if (!values.quick) await Promise.all(files.map(compress));
   await rm(target, { recursive: true, force: true });
   await rename(staging, target);

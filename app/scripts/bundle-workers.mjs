@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { globSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 
@@ -9,28 +9,46 @@ const hostDir = path.resolve(import.meta.dirname, '../src/platform/web');
 /** Zod otherwise tries `new Function`, which the content security policy refuses and reports. */
 export const ZOD_WITHOUT_EVAL = 'globalThis.__zod_globalConfig??={jitless:true};';
 
+/** LiteRT.js ships classic scripts, which leave their factory in a global. */
+const liteRtAsModules = {
+  name: 'litert-as-modules',
+  setup: (bundler) =>
+    bundler.onLoad({ filter: /litert_wasm\w*\.js$/ }, async (file) => ({
+      contents: `${await readFile(file.path, 'utf8')}\nexport default ModuleFactory;`,
+    })),
+};
+
 const common = {
   bundle: true,
   target: 'es2022',
-  resolveExtensions: ['.web.ts', '.ts', '.mjs', '.js', '.json'],
+  resolveExtensions: ['.web.ts', '.ts', '.tsx', '.mjs', '.js', '.json'],
   define: { 'process.env.NODE_ENV': '"production"' },
   logLevel: 'error',
 };
 
 /**
  * Bundles each `NAME.worker.ts` of the browser host as `NAME.js`. Returns the folder's URL, which is
- * named for its content so that a page never meets another build's workers.
+ * named for its content so that a page never meets another build's workers. `pages` are further
+ * entries by name, which then share their libraries with the workers.
  */
-export async function bundleWorkers(outDir, { minify = true, only = ['**/*.worker.ts'] } = {}) {
+export async function bundleWorkers(
+  outDir,
+  { minify = true, only = ['**/*.worker.ts'], pages = {} } = {},
+) {
   const entries = globSync(only, { cwd: hostDir })
     .map((file) => path.join(hostDir, file))
     .sort();
   const { outputFiles } = await build({
     ...common,
-    entryPoints: entries.map((file) => ({ in: file, out: path.basename(file).split('.')[0] })),
+    entryPoints: [
+      ...entries.map((file) => ({ in: file, out: path.basename(file).split('.')[0] })),
+      ...Object.entries(pages).map(([out, file]) => ({ in: file, out })),
+    ],
     outdir: outDir,
     format: 'esm',
     splitting: true,
+    plugins: [liteRtAsModules],
+    jsx: 'automatic',
     loader: { '.wasm': 'file' },
     // Emscripten's loaders name these on a branch that only Node takes.
     external: ['node:*', 'fs', 'path', 'crypto', 'module'],

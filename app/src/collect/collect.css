@@ -1,0 +1,172 @@
+/* The colours are set from the app's palette, in main.tsx. */
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+html {
+  color-scheme: light dark;
+  background: var(--page);
+  color: var(--text);
+  font:
+    17px/1.4 system-ui,
+    sans-serif;
+}
+main,
+form,
+section {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+main {
+  max-width: 560px;
+  margin: auto;
+  padding: 18px 18px 36px;
+  overflow-wrap: anywhere;
+}
+section {
+  margin-top: 12px;
+}
+h1 {
+  font-size: 28px;
+  line-height: 1.2;
+}
+h2 {
+  font-size: 20px;
+}
+p {
+  color: var(--textSecondary);
+  font-size: 15px;
+}
+/* An empty live region stays in the page, so that its first words are announced. */
+p:empty {
+  position: absolute;
+}
+small {
+  display: block;
+  color: var(--textFaint);
+  font-size: 13px;
+  font-weight: 400;
+}
+ul {
+  padding: 0;
+  list-style: none;
+}
+label {
+  display: grid;
+  gap: 4px;
+  font-size: 13px;
+  font-weight: 600;
+}
+input[type='password'] {
+  min-height: 46px;
+  padding: 0 12px;
+  border: 1px solid var(--borderStrong);
+  border-radius: 10px;
+  background: var(--card);
+  color: inherit;
+  font-size: 17px;
+}
+button,
+.primary {
+  min-height: 48px;
+  padding: 0 18px;
+  border: 1px solid var(--borderStrong);
+  border-radius: 14px;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
+button:active,
+button:disabled,
+.picker:active {
+  opacity: 0.7;
+}
+:focus-visible,
+.picker:has(:focus-visible) {
+  outline: 2px solid var(--text);
+  outline-offset: 2px;
+}
+progress {
+  width: 100%;
+  accent-color: var(--accent);
+}
+.primary {
+  border-color: var(--accent);
+  background: var(--accent);
+  color: var(--onAccent);
+}
+.picker {
+  position: relative;
+  place-items: center;
+  margin-top: 8px;
+}
+.picker input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+.brand {
+  margin-bottom: 12px;
+  color: var(--accentText);
+  font-size: 17px;
+  font-weight: 700;
+}
+.summary {
+  color: var(--text);
+  font-weight: 600;
+}
+.good {
+  color: var(--goodText);
+}
+.bad {
+  color: var(--badText);
+}
+.uploads li {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 8px 0;
+  border-top: 1px solid var(--border);
+  font-size: 15px;
+}
+.uploads div {
+  flex: 1;
+}
+.grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(104px, 1fr));
+  gap: 2px;
+}
+.grid button {
+  position: relative;
+  display: block;
+  width: 100%;
+  aspect-ratio: 1;
+  padding: 4px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 0;
+  background: var(--inset);
+}
+.grid img {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+.grid span {
+  position: absolute;
+  right: 4px;
+  bottom: 4px;
+  padding: 0 8px;
+  border-radius: 6px;
+  background: var(--text);
+  color: var(--page);
+  font-size: 12px;
+}

@@ -1,0 +1,110 @@
+import { codeOf, type CollectLink } from '@keepsake/core';
+import dayjs from 'dayjs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Button, Notice, SettingsGroup, Text, confirm, toast, toastError } from '..';
+import { copyText } from '../../lib/account/copy';
+import { useSubmit } from '../../lib/account/use-submit';
+import { getClient } from '../../state/engine';
+import { radius, space, themed } from '../../theme';
+
+function Waiting({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation('links');
+  const collecting = useSubmit(
+    async () => {
+      const { refused } = await getClient().links.collect();
+      if (refused > 0) toast(t('refused', { count: refused }));
+    },
+    (error) => (codeOf(error) === 'cancelled' ? toast(t('paused')) : toastError(error)),
+  );
+  return (
+    <Notice message={t('waiting', { count })}>
+      <Button
+        kind="link"
+        label={t('collect')}
+        busy={collecting.busy}
+        onPress={() => collecting.submit()}
+      />
+    </Notice>
+  );
+}
+
+function Handover({ link }: { link: CollectLink }): ReactElement {
+  const { t } = useTranslation('links');
+  const styles = useStyles();
+  const [showsQr, setShowsQr] = useState(false);
+  const disabling = useSubmit(async () => {
+    const agreed = await confirm({
+      title: t('disable.title'),
+      message: t('disable.message'),
+      confirmLabel: t('disable.confirm'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await getClient().links.disable(link.id);
+    toast(t('disable.done'));
+  }, toastError);
+
+  return (
+    <>
+      <Text mono selectable variant="footnote" tone="secondary">
+        {link.url}
+      </Text>
+      {showsQr && (
+        <View accessible role="img" aria-label={t('qr')} style={styles.qr}>
+          <QRCode value={link.url} size={220} ecl="L" />
+        </View>
+      )}
+      <Button
+        kind="secondary"
+        icon="copy-outline"
+        label={t('copy')}
+        onPress={() => void copyText(link.url)}
+      />
+      <Button
+        kind="secondary"
+        icon="qr-code-outline"
+        label={t(showsQr ? 'hideQr' : 'showQr')}
+        onPress={() => setShowsQr(!showsQr)}
+      />
+      <Button
+        kind="danger"
+        label={t('disable.action')}
+        busy={disabling.busy}
+        onPress={() => disabling.submit()}
+      />
+    </>
+  );
+}
+
+export function LinkCard({ link }: { link: CollectLink }): ReactElement {
+  const { t } = useTranslation('links');
+  const { active, canView, expiresAt, hasPassword, waiting } = link;
+  const terms = [
+    expiresAt === null
+      ? t('neverExpires')
+      : t('expires', { when: dayjs(expiresAt).format('D MMM YYYY, HH:mm') }),
+    ...(hasPassword ? [t('hasPassword')] : []),
+  ];
+  return (
+    <SettingsGroup padded>
+      <View>
+        <Text bold>{active ? t(canView ? 'kind.view' : 'kind.add') : t('ended')}</Text>
+        {active && (
+          <Text variant="footnote" tone="faint">
+            {terms.join(' · ')}
+          </Text>
+        )}
+      </View>
+      {waiting > 0 && <Waiting count={waiting} />}
+      {active && <Handover link={link} />}
+    </SettingsGroup>
+  );
+}
+
+const useStyles = themed(() => ({
+  // Scanners need a light margin, in the dark scheme too.
+  qr: { alignSelf: 'center', padding: space.lg, borderRadius: radius.lg, backgroundColor: 'white' },
+}));
