@@ -1,8 +1,9 @@
 // Behind `npm start`, `npm test` and the other scripts. It needs only Node 20 and npm.
+import { spawn } from 'node:child_process';
 import { join } from 'node:path';
 import { handOver } from '../bin/hand-over.mjs';
 import { root } from '../bin/toolchain.mjs';
-import { build } from './build.mjs';
+import { build, install } from './build.mjs';
 import { env, insist, node, runStep } from './steps.mjs';
 import { browserStep, test } from './test.mjs';
 
@@ -16,6 +17,17 @@ function stopWithParent() {
   }, 250).unref();
 }
 
+/** Fetches the search models beside the server, which does without them if that fails. */
+function installModels(serveArgs) {
+  if (process.env.KEEPSAKE_MODELS === 'off') return;
+  const data = serveArgs.filter(
+    (arg, at) => /^--data(=|$)/.test(arg) || serveArgs[at - 1] === '--data',
+  );
+  const command = [join(root, 'bin/keepsake.mjs'), 'admin', 'models', ...data];
+  const child = spawn(node, command, { env, stdio: ['ignore', process.stderr, process.stderr] });
+  for (const event of ['SIGINT', 'SIGTERM', 'exit']) process.on(event, () => child.kill());
+}
+
 const tasks = {
   build,
   test,
@@ -23,12 +35,25 @@ const tasks = {
   async start(args) {
     stopWithParent();
     await build();
+    installModels(args);
     handOver(node, [join(root, 'bin/keepsake.mjs'), 'serve', ...args], env);
   },
 
   async acceptance(args) {
     await build();
     insist(await runStep(browserStep('acceptance', ['--grep=check \\d+:', ...args])));
+  },
+
+  /** Fetches the weights that the tests of search need. Without them those tests are skipped. */
+  async 'test-models'() {
+    await install();
+    insist(
+      await runStep({
+        name: 'test-models',
+        command: [node, 'testing/fetch-models.ts'],
+        live: true,
+      }),
+    );
   },
 
   async bench(args) {

@@ -15,7 +15,8 @@ import { hasWebApp } from './http/web-app.ts';
 import { allJobs } from './jobs/all-jobs.ts';
 import { Scheduler } from './jobs/scheduler.ts';
 import { registerLibraryRoutes } from './library/routes.ts';
-import { authenticateLink } from './links/admission.ts';
+import { limitCalls } from './limits/calls.ts';
+import { LinkAdmission } from './links/admission.ts';
 import { registerLinkRoutes } from './links/routes.ts';
 import { registerModelRoutes } from './models/routes.ts';
 import { addHealth } from './monitoring/health.ts';
@@ -53,11 +54,15 @@ export interface ServerOverrides extends Overrides {
 }
 
 function addRoutes(app: FastifyInstance, services: Services): Route[] {
-  const router = new Router(app, {
-    authenticate: (token) => authenticate(services, token),
-    authenticateLink: (pass) => authenticateLink(services, pass),
-    durable: services.durable,
-  });
+  const admission = new LinkAdmission(services);
+  const router = new Router(
+    app,
+    limitCalls(services.clock, {
+      authenticate: (token) => authenticate(services, token),
+      authenticateLink: (pass) => admission.authenticate(pass),
+      durable: services.durable,
+    }),
+  );
   router.addPublic(ping, async () => ({
     service: 'keepsake' as const,
     apiVersion: API_VERSION,
@@ -70,7 +75,7 @@ function addRoutes(app: FastifyInstance, services: Services): Route[] {
   registerTransferRoutes(router, services);
   registerDocumentRoutes(router, services);
   registerPlanRoutes(router, services);
-  registerLinkRoutes(router, services);
+  registerLinkRoutes(router, services, admission);
   registerSharingRoutes(router, services);
   registerModelRoutes(router, services);
 

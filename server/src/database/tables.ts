@@ -4,6 +4,7 @@ import { documentMigrations, type DocumentTables } from '../documents/schema.ts'
 import { familyMigrations, type FamilyTables } from '../family/schema.ts';
 import { jobMigrations, type JobTables } from '../jobs/schema.ts';
 import { libraryMigrations, type LibraryTables } from '../library/schema.ts';
+import { limitMigrations, type LimitTables } from '../limits/schema.ts';
 import { linkMigrations, type LinkTables } from '../links/schema.ts';
 import { quotaMigrations, type QuotaTables } from '../quota/schema.ts';
 import { recoveryMigrations, type RecoveryTables } from '../recovery/schema.ts';
@@ -21,6 +22,7 @@ export type Tables = AccountTables &
   SharingTables &
   LinkTables &
   FamilyTables &
+  LimitTables &
   RecoveryTables &
   DocumentTables;
 
@@ -42,4 +44,5 @@ export const migrations: Migrations[] = [
   sharingMigrations,
   linkMigrations,
   familyMigrations,
+  limitMigrations,
 ];
