@@ -129,9 +129,9 @@ export function openFile(
 }
 
 /**
- * The hash by which the server spots a duplicate. A photo or video is known by its content. The
- * others belong to one item: many photos have identical sidecars, some edits render differently on
- * every read, and two devices make different previews of one file.
+ * The hash by which the server spots a duplicate. An original is known by its content. The others
+ * belong to one item, which must stay whole when another is purged. Besides, some edits render
+ * differently on every read, and two devices make different previews of one file.
  */
 export function keyedHash(
   sodium: Sodium,
@@ -140,6 +140,7 @@ export function keyedHash(
   record: FileRecord,
 ): string {
   const known: Record<string, (string | number)[]> = {
+    motion: ['motion', itemId, record.contentHash],
     sidecar: ['sidecar', itemId, record.contentHash, record.modifiedAt],
     edit: ['edit', itemId, record.modifiedAt],
     preview: ['preview', itemId, record.preview?.replaces ?? record.preview?.of ?? ''],
