@@ -101,7 +101,10 @@ export class Runner {
       this.startAssets();
       this.setTimer();
     } catch (error) {
-      this.holdOn(error, holdFor(error) ?? 'server_busy');
+      this.holdOn(
+        error,
+        holdFor(error) ?? (codeOf(error) === 'disk_full' ? 'low_storage' : 'server_busy'),
+      );
     }
   }
 

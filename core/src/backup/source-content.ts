@@ -61,7 +61,9 @@ export async function withContent<T>(
           throw new KeepsakeError('quota_exceeded');
         const plain = await held();
         bytes = null;
-        const content = await uploader.sealWhole(plan, plain);
+        const content = await uploader.sealWhole(plan, plain, () =>
+          tools.openUploads.remember(attempt.asset, `split/${plan.uploadId}`, plan),
+        );
         return {
           ...content,
           async complete(end) {

@@ -36,6 +36,8 @@ export interface UploadStep {
   create?: Omit<UploadStart, 'id'>;
   run?: Run & { bytes: Uint8Array };
   complete?: Omit<UploadEnd, 'id'> | { note: string };
+  /** Awaited before the step becomes several requests, which can leave an upload open. */
+  beforeSplit?(): Promise<void>;
 }
 
 function weightOf(steps: UploadStep[]): number {
@@ -132,6 +134,7 @@ export class UploadChannel {
         ...(await this.deliver(steps.slice(half))),
       ];
     }
+    await steps[0]!.beforeSplit?.();
     const [start, rest] = halves(steps[0]!);
     const started = await this.deliver([start]);
     return started[0]!.state === 'open' ? this.deliver([rest]) : started;

@@ -54,7 +54,11 @@ export class Uploader {
   }
 
   /** Seals a file that fits one request, and sends it when it is completed. It may take `bytes`. */
-  async sealWhole(plan: UploadPlan, bytes: Uint8Array): Promise<SealedContent> {
+  async sealWhole(
+    plan: UploadPlan,
+    bytes: Uint8Array,
+    beforeSplit?: () => Promise<void>,
+  ): Promise<SealedContent> {
     const { crypto } = this.scope.host;
     const { uploadId: id, fileId, key, create } = plan;
     const size = bytes.length;
@@ -67,7 +71,13 @@ export class Uploader {
       contentHash: crypto.sodium.toBase64(await crypto.sha256(sealed.digests)),
       complete: async (complete) =>
         accepted(
-          await this.channel.send({ id, create, run: { ...run, bytes: sealed.bytes }, complete }),
+          await this.channel.send({
+            id,
+            create,
+            run: { ...run, bytes: sealed.bytes },
+            complete,
+            beforeSplit,
+          }),
         ),
     };
   }
