@@ -20,7 +20,22 @@ export const collectionMember = z.looseObject({
   signingKey: field.publicKey,
   /** The collection's current key, sealed to `sealingKey`. */
   key: field.sealedKey,
+  link: z.boolean().optional(),
 });
+
+/**
+ * The addresses of a collection's people. It travels beside the record, which holds its hash, so
+ * that a link can be given the record without it.
+ */
+export const roster = z.looseObject({
+  /** Keeps the hash from confirming a guess. */
+  salt: z.string(),
+  /** By account id. */
+  addresses: z.record(field.id, field.email),
+  /** Those to whom the owner's device will seal the key, once they can receive it. */
+  invited: z.array(z.looseObject({ email: field.email, role: memberRole })).max(MAX_MEMBERS),
+});
+export type Roster = z.output<typeof roster>;
 
 /** What the owner signs. The server reads it to enforce membership, and cannot change it. */
 export const collectionRecord = z.looseObject({
@@ -37,6 +52,9 @@ export const collectionRecord = z.looseObject({
   /** The name and other details, sealed under the current key. */
   details: field.base64(MAX_COLLECTION_RECORD_CHARS),
   members: z.array(collectionMember).max(MAX_MEMBERS),
+  /** Collaborators who have since left or become viewers. What they added stays genuine. */
+  formerAuthors: z.array(z.looseObject({ id: field.id, signingKey: field.publicKey })).optional(),
+  rosterHash: field.bytes(32).optional(),
   deleted: z.boolean(),
 });
 export type CollectionRecord = z.output<typeof collectionRecord>;
@@ -45,6 +63,8 @@ export type CollectionRecord = z.output<typeof collectionRecord>;
 export const signedCollection = z.object({
   record: z.string().max(MAX_COLLECTION_RECORD_CHARS),
   signature: field.signature,
+  /** The JSON text of a `roster`. */
+  roster: z.string().max(MAX_COLLECTION_RECORD_CHARS).optional(),
 });
 export type SignedCollection = z.output<typeof signedCollection>;
 
@@ -66,7 +86,8 @@ export const fileWrap = z.object({ fileId: field.id, wrap: field.wrappedKey });
 
 /**
  * Each entry sets the item's wraps in this collection to exactly those given. Items and files that
- * are gone or not the caller's are left out and named in `missing`. Never for the library.
+ * are gone or not the caller's are left out and named in `missing`. Never for the library. A viewer
+ * may only `refresh`.
  */
 export const putEntries = route({
   method: 'POST',
@@ -77,6 +98,8 @@ export const putEntries = route({
     collectionId: field.id,
     /** Anything but the collection's current version is refused with `stale_key`. */
     keyVersion: field.revision,
+    /** Leaves out items that are not in the collection, so that none comes back after a removal. */
+    refresh: z.boolean().optional(),
     entries: z
       .array(
         z.object({ itemId: field.id, wraps: z.array(fileWrap).min(1).max(MAX_FILES_PER_ITEM) }),
@@ -86,6 +109,7 @@ export const putEntries = route({
   output: z.object({ missing: z.array(field.id) }),
 });
 
+/** The owner can remove any item, and a member only their own. */
 export const removeEntries = route({
   method: 'POST',
   path: '/api/collections/remove',

@@ -3,6 +3,7 @@ import { signedCollection } from './collections.ts';
 import * as field from './fields.ts';
 import { MAX_CHANGES_PAGE } from './limits.ts';
 import { route } from './route.ts';
+import { listedComment, sharingState } from './sharing/index.ts';
 import { usage } from './transfer.ts';
 
 /** Issued by the server, strictly increasing within a collection in the order of commits. */
@@ -27,6 +28,9 @@ export const syncState = route({
         entryCount: field.count,
       }),
     ),
+    sharing: sharingState,
+    /** Uploads through collect links that no device has adopted yet. */
+    linkUploads: field.count,
   }),
 });
 
@@ -52,6 +56,7 @@ export const entry = z.discriminatedUnion('state', [
     files: z.array(listedFile),
     /** The private record, in the library only. */
     item: z.object({ revision: field.revision, record: z.string() }).optional(),
+    comments: z.array(listedComment).optional(),
   }),
   /** No longer in this collection, or withheld from the caller. Never in the library. */
   z.object({ ...entryFields, state: z.literal('removed') }),

@@ -4,6 +4,8 @@ import { albumName } from '../library/albums.ts';
 import type { Library } from '../library/library.ts';
 import { viewCount, viewTiles } from '../library/views.ts';
 import type { AccountScope } from '../scope.ts';
+import { isShared, roleIn } from '../sharing/membership.ts';
+import { IN_LIST } from '../store/state.ts';
 import type { Album, AlbumsApi } from './api.ts';
 
 export function albumsClient(
@@ -14,8 +16,9 @@ export function albumsClient(
   async function describe(id: string, name: string): Promise<Album> {
     const view = { name: 'album' as const, albumId: id };
     const [newest] = await viewTiles(db, view, { day: '9999', offset: 0, limit: 1 });
-    const { ownerId = keys.accountId, members = [] } = library.collections.get(id) ?? {};
-    const ownAccess = members.length > 0 ? 'shared' : 'private';
+    const album = library.collections.get(id);
+    const role = album ? roleIn(album, keys.accountId) : 'owner';
+    const ownAccess = album && isShared(album, keys.accountId) ? 'shared' : 'private';
     return {
       id,
       name,
@@ -23,7 +26,9 @@ export function albumsClient(
       cover: newest
         ? { itemId: newest.id, previewId: newest.previewId, blurhash: newest.blurhash }
         : null,
-      access: ownerId === keys.accountId ? ownAccess : 'received',
+      access: role === 'owner' ? ownAccess : 'received',
+      role,
+      ownerEmail: library.collections.ownerEmail(id),
     };
   }
 
@@ -46,7 +51,13 @@ export function albumsClient(
     rename: async (albumId, name) =>
       actions.submit('renameAlbum', { albumId, name: albumName(name) }),
     delete: (albumId) => actions.submit('deleteAlbum', { albumId }),
-    add: (albumId, ids) => actions.submit('addToAlbum', { albumId, ids }),
+    async add(albumId, ids) {
+      const own = await db.all<{ id: string }>(
+        `SELECT id FROM items WHERE id ${IN_LIST} AND +owned = 1`,
+        [JSON.stringify(ids)],
+      );
+      await actions.submit('addToAlbum', { albumId, ids: own.map(({ id }) => id) });
+    },
     remove: (albumId, ids) => actions.submit('removeFromAlbum', { albumId, ids }),
   };
 }

@@ -10,7 +10,7 @@ interface Unfiled {
 
 /**
  * Puts stored assets in the albums that their source names. Each is filed once, so an item that the
- * user takes out of an album stays out.
+ * user takes out of an album stays out. Then it gives shared collections what is new for them.
  */
 export async function fileInAlbums(db: Database, library: Library): Promise<void> {
   for (;;) {
@@ -18,7 +18,7 @@ export async function fileInAlbums(db: Database, library: Library): Promise<void
       `SELECT folder_id, asset_id, item_id, unfiled FROM folder_assets CROSS JOIN assets ON id = asset_id
         WHERE unfiled IS NOT NULL AND state = 'uploaded' LIMIT 2000`,
     );
-    if (rows.length === 0) return;
+    if (rows.length === 0) return library.wraps.catchUp();
     const albums = new Map<string, Set<string>>();
     for (const row of rows) {
       const names = (JSON.parse(row.unfiled) as string[]).filter((name) => name.trim() !== '');

@@ -14,8 +14,12 @@ export const itemRecord = z.looseObject({
   caption: z.string().optional(),
   /** Where the file lay, below the folder that was backed up. */
   folder: z.string().optional(),
+  /** The partner collection that was open when it was backed up. Nothing else sends it there. */
+  partner: z.string().optional(),
   /** Device assets that are wholly stored in this item. They spare a reinstall from reading them. */
   assetTokens: z.array(z.string()).optional(),
+  /** The collect link through which a guest sent it. */
+  linkId: z.string().optional(),
   /** Marks of the last few actions that changed it, so that none is applied twice. */
   lastActions: z.array(z.string()).optional(),
   /** Files that failed to open, so that any device which still has one sends it again. */

@@ -1,29 +1,16 @@
-import {
-  KeepsakeError,
-  MAX_ALBUM_NAME_LENGTH,
-  codeOf,
-  putEntries,
-  removeEntries,
-} from '@keepsake/protocol';
+import { KeepsakeError, MAX_ALBUM_NAME_LENGTH, codeOf, removeEntries } from '@keepsake/protocol';
 import { KEY_BYTES } from '../crypto/account-keys.ts';
 import type { Collection } from '../crypto/collection-record.ts';
-import { wrapFileKey } from '../crypto/file-record.ts';
 import { derivedId } from '../crypto/ids.ts';
 import { inBatches } from '../flow/batches.ts';
 import type { AccountScope } from '../scope.ts';
+import { ended, isShared } from '../sharing/membership.ts';
 import { IN_LIST } from '../store/state.ts';
 import type { Library } from './library.ts';
-import { partsOf, type StoredFile, type StoredItem } from './stored-item.ts';
 
 const CONFLICT_ROUNDS = 5;
 
 type Scope = Pick<AccountScope, 'host' | 'keys' | 'api' | 'db'>;
-
-/** The files that others may see. Of an edited item, what was cropped out stays private. */
-export function shareableFiles(item: StoredItem): StoredFile[] {
-  const { main, shown, motion, preview } = partsOf(item.files)!;
-  return [shown, shown === main ? motion : null, preview].filter((file) => file !== null);
-}
 
 /** The name as it is stored. Throws `invalid_name` unless it has 1 to 100 characters. */
 export function albumName(typed: string): string {
@@ -47,9 +34,10 @@ export class Albums {
 
   /** Albums by id, as the user should see them now. */
   names(): Map<string, string> {
-    const names = new Map(
-      this.library.collections.albums().map(({ id, details }) => [id, details.name]),
-    );
+    const { collections } = this.library;
+    const names = new Map(collections.albums().map(({ id, details }) => [id, details.name]));
+    for (const { id } of collections.received().filter(({ type }) => type === 'partner'))
+      names.set(id, collections.ownerEmail(id)!);
     for (const [id, name] of this.pendingNames) {
       if (name === null) names.delete(id);
       else names.set(id, name);
@@ -97,26 +85,17 @@ export class Albums {
 
   async delete(id: string): Promise<void> {
     try {
-      await this.change(id, (album) => ({
-        ...album,
-        details: { name: '' },
-        members: [],
-        deleted: true,
-      }));
+      await this.change(id, ended);
     } catch (error) {
       if (!this.library.collections.get(id)?.deleted) throw error;
     }
   }
 
   async remove(collectionId: string, itemIds: string[]): Promise<void> {
-    const { api, db } = this.scope;
+    const { api } = this.scope;
     await inBatches(itemIds, async (batch) => {
       await api.call(removeEntries, { collectionId, itemIds: batch });
-      const rows = batch.map((id) => [collectionId, id]);
-      await db.write([
-        { sql: 'DELETE FROM entries WHERE collection_id = ? AND item_id = ?', rows },
-      ]);
-      this.library.changed();
+      await this.library.store.saveEntries(collectionId, [], batch);
     });
   }
 
@@ -131,57 +110,32 @@ export class Albums {
     const name = [...deviceName.normalize('NFC').trim()].slice(0, MAX_ALBUM_NAME_LENGTH).join('');
     const idAt = (n: number): string =>
       derivedId(host.crypto.sodium, keys.hashKey, 'album', n, name);
+    // The server has seen these ids, and could offer someone else's album under one of them.
+    const isSpent = (id: string): boolean =>
+      collections.get(id)?.deleted === true || collections.ownerEmail(id) !== null;
     let generation = 0;
-    while (collections.get(idAt(generation))?.deleted) generation++;
+    while (isSpent(idAt(generation))) generation++;
     const id = idAt(generation);
     const existing =
       collections.get(id) ??
       collections
         .albums()
-        .find(
-          (album) =>
-            album.details.name === name &&
-            album.ownerId === keys.accountId &&
-            album.members.length === 0,
-        );
+        .find((album) => album.details.name === name && !isShared(album, keys.accountId));
     if (existing) return existing.id;
     await this.create(id, name);
-    return collections.get(id)!.deleted ? this.named(deviceName) : id;
+    return isSpent(id) ? this.named(deviceName) : id;
   }
 
   /** Adds the account's own items. Returns those that the server does not have. */
   async add(collectionId: string, itemIds: string[]): Promise<string[]> {
-    const { api, db, host } = this.scope;
-    const { collections, store } = this.library;
-    const missing: string[] = [];
-    await inBatches(itemIds, async (batch) => {
-      const under = collections.key(this.existing(collectionId).id);
-      const entries = (await store.items(batch))
-        .filter(({ owned }) => owned)
-        .map((item) => ({
-          itemId: item.id,
-          wraps: shareableFiles(item).map((file) => ({
-            fileId: file.id,
-            wrap: wrapFileKey(host.crypto.sodium, file, collections.fileKey(file), under),
-          })),
-        }));
-      const reply = await api.call(putEntries, {
-        collectionId,
-        keyVersion: under.version,
-        entries,
-      });
-      missing.push(...reply.missing);
-      const rows = entries
-        .filter(({ itemId }) => !reply.missing.includes(itemId))
-        .map(({ itemId, wraps }) => [
-          collectionId,
-          itemId,
-          JSON.stringify(wraps.map(({ fileId }) => fileId)),
-        ]);
-      await db.write([{ sql: 'INSERT OR REPLACE INTO entries VALUES (?, ?, ?)', rows }]);
-      this.library.changed();
-    });
-    return missing;
+    for (let round = 1; ; round++) {
+      try {
+        return await this.library.wraps.put(this.existing(collectionId), itemIds);
+      } catch (error) {
+        if (codeOf(error) !== 'stale_key' || round === CONFLICT_ROUNDS) throw error;
+        await this.library.sync();
+      }
+    }
   }
 
   /** Hidden and trashed items too, since they keep their albums. */
@@ -208,7 +162,8 @@ export class Albums {
     return albums;
   }
 
-  private existing(id: string): Collection {
+  /** Throws `not_found` for one that is deleted or no longer shared. */
+  existing(id: string): Collection {
     const album = this.library.collections.get(id);
     if (!album || album.deleted) throw new KeepsakeError('not_found');
     return album;

@@ -17,14 +17,15 @@ declare module '../actions/api.ts' {
 export function handleItemActions(actions: ActionQueue, library: Library): void {
   actions.handle(
     {
-      changeItems({ ids, patch }, actionId) {
+      async changeItems({ ids, patch }, actionId) {
         // If the reply is lost, the repeat must not undo what another device has done meanwhile.
         const mark = actionId.slice(0, MARK_CHARS);
-        return library.items.update(ids, (record) => {
+        await library.items.update(ids, (record) => {
           const marks = record.lastActions ?? [];
           if (marks.includes(mark)) return record;
           return { ...patched(record, patch), lastActions: [...marks, mark].slice(-MARKS_KEPT) };
         });
+        await library.wraps.catchUp();
       },
       purgeItems: ({ ids }) => library.items.purge(ids),
     },

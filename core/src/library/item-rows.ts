@@ -1,6 +1,7 @@
 import type { FileRecord } from '../crypto/file-record.ts';
 import type { ItemRecord, ItemRevision, Tombstone } from '../crypto/item-record.ts';
 import type { SqlValue, Write } from '../ports/database.ts';
+import { sharedFileIds } from '../sharing/shared-files.ts';
 import { withPatch, type ItemPatch } from './patch.ts';
 import { partsOf, placeOf, stemOf, type StoredFile, type StoredItem } from './stored-item.ts';
 
@@ -67,6 +68,11 @@ function itemValues(item: StoredItem): SqlValue[] {
     placeOf(item.record),
     Number(item.record.favourite ?? false),
     item.record.purging ? null : (item.record.trashedAt ?? null),
+    Number(item.record.hidden ?? false),
+    main.record.facts.lat ?? null,
+    main.record.facts.lng ?? null,
+    sharedFileIds(item),
+    item.record.partner ?? null,
   ];
 }
 
@@ -94,8 +100,9 @@ export function itemWrites(
   return [
     {
       sql: `INSERT OR REPLACE INTO items (id, owned, revision, record, type, name, taken_local,
-        duration, shown_file_id, preview_id, blurhash, live_id, stem, place, favourite, trashed_at)
-        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+        duration, shown_file_id, preview_id, blurhash, live_id, stem, place, favourite, trashed_at,
+        hidden, lat, lng, shared_file_ids, partner_id)
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       rows: items.map(itemValues),
     },
     {
@@ -130,6 +137,7 @@ export function removalWrites(itemIds: string[]): Write[] {
     { sql: 'DELETE FROM files WHERE item_id = ?', rows },
     { sql: 'DELETE FROM entries WHERE item_id = ?', rows },
     { sql: 'DELETE FROM damaged_files WHERE item_id = ?', rows },
+    { sql: 'DELETE FROM comments WHERE item_id = ?', rows },
   ];
 }
 

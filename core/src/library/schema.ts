@@ -10,11 +10,20 @@ export const librarySchema: Schema = {
         id TEXT PRIMARY KEY,
         record TEXT NOT NULL,
         signature TEXT NOT NULL,
+        roster TEXT,
         owner_key TEXT NOT NULL,
+        -- Null for the account's own.
+        owner_email TEXT,
         -- Every change up to synced_to is here, except those below backfill_before, if it is set.
         synced_to INTEGER NOT NULL DEFAULT 0,
         backfill_before INTEGER
       )`,
+      // Other people's collections that this device has dropped, and at which revision.
+      `CREATE TABLE ended_collections (
+        id TEXT PRIMARY KEY,
+        revision INTEGER NOT NULL,
+        has_left INTEGER NOT NULL
+      ) WITHOUT ROWID`,
       // The columns from type on are derived from the item's record and files.
       `CREATE TABLE items (
         id TEXT PRIMARY KEY,
@@ -33,8 +42,17 @@ export const librarySchema: Schema = {
         -- 'gallery', 'hidden' or 'trash'
         place TEXT NOT NULL,
         favourite INTEGER NOT NULL,
-        trashed_at INTEGER
+        trashed_at INTEGER,
+        hidden INTEGER NOT NULL,
+        lat REAL,
+        lng REAL,
+        -- What file_ids should be in a shared collection's entry.
+        shared_file_ids TEXT NOT NULL,
+        partner_id TEXT
       )`,
+      `CREATE INDEX located_by_time ON items (place, taken_local, lat, lng, owned) WHERE lat IS NOT NULL`,
+      `CREATE INDEX items_by_partner ON items (partner_id) WHERE partner_id IS NOT NULL`,
+      `CREATE INDEX received_items ON items (id) WHERE owned = 0`,
       `CREATE INDEX items_by_time ON items (place, taken_local, id, owned)`,
       `CREATE INDEX favourites_by_time ON items (place, taken_local, id, owned) WHERE favourite = 1`,
       `CREATE INDEX items_by_live_id ON items (live_id) WHERE live_id IS NOT NULL`,
@@ -53,16 +71,29 @@ export const librarySchema: Schema = {
         UNIQUE (item_id, id)
       )`,
       `CREATE INDEX files_by_size ON files (size, content_hash) WHERE role NOT IN ('preview', 'sidecar')`,
+      `CREATE INDEX files_by_id ON files (id)`,
       `CREATE TABLE damaged_files (id TEXT PRIMARY KEY, item_id TEXT NOT NULL)`,
       `CREATE INDEX damaged_files_by_item ON damaged_files (item_id)`,
       `CREATE TABLE entries (
         collection_id TEXT NOT NULL,
         item_id TEXT NOT NULL,
-        -- The files that have a wrap in this collection, as a JSON array.
+        -- The files that have a wrap in this collection, as a sorted JSON array.
         file_ids TEXT NOT NULL,
+        -- For someone else's item: whose it is, and its files as this collection gives them.
+        author_id TEXT,
+        files TEXT,
         PRIMARY KEY (collection_id, item_id)
       ) WITHOUT ROWID`,
       `CREATE INDEX entries_by_item ON entries (item_id)`,
+      `CREATE TABLE comments (
+        item_id TEXT NOT NULL,
+        collection_id TEXT NOT NULL,
+        id TEXT NOT NULL,
+        author_id TEXT NOT NULL,
+        created_at INTEGER NOT NULL,
+        text TEXT NOT NULL,
+        PRIMARY KEY (item_id, collection_id, id)
+      )`,
       // What the queued actions will do to items and entries, shown as if it were done.
       `CREATE TABLE item_patches (id TEXT PRIMARY KEY, patch TEXT NOT NULL) WITHOUT ROWID`,
       `CREATE TABLE entry_patches (

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Database, Write } from '../ports/database.ts';
+import { displacedBy, entryChanges, type Arrival } from '../sharing/received-rows.ts';
 import { IN_LIST } from '../store/state.ts';
 import {
   FILE_COLUMNS,
@@ -22,9 +23,11 @@ export type ItemNews = StoredItem;
 export class LibraryStore {
   private readonly db: Database;
   private readonly onChange: () => void;
+  private readonly onWithdrawn: (fileIds: string[]) => void;
   private readonly writing = new Mutex();
 
-  constructor(db: Database, onChange: () => void) {
+  constructor(db: Database, onChange: () => void, onWithdrawn: (fileIds: string[]) => void) {
+    this.onWithdrawn = onWithdrawn;
     this.db = db;
     this.onChange = onChange;
   }
@@ -58,6 +61,8 @@ export class LibraryStore {
    */
   save(news: ItemNews[], purged: PurgedItem[] = [], also: Write[] = []): Promise<void> {
     return this.writing.runExclusive(async () => {
+      const displaced = await displacedBy(this.db, news);
+      if (displaced.length > 0) await this.db.write(removalWrites(displaced));
       const ids = [...news, ...purged].map(({ id }) => id);
       const [known, gone] = await Promise.all([this.byId(ids), this.among('purged_items', ids)]);
       const patches = await this.patches(ids);
@@ -93,6 +98,24 @@ export class LibraryStore {
     });
   }
 
+  /**
+   * Takes other people's items into a collection, and anyone's out of it, in one transaction with
+   * `also`.
+   */
+  saveEntries(
+    collectionId: string,
+    arrivals: Arrival[],
+    removedIds: string[],
+    also: Write[] = [],
+  ): Promise<void> {
+    return this.writing.runExclusive(async () => {
+      const { writes, withdrawn } = await entryChanges(this.db, collectionId, arrivals, removedIds);
+      await this.db.write([...writes, ...also].filter(({ rows }) => rows.length > 0));
+      this.onChange();
+      if (withdrawn.length > 0) this.onWithdrawn(withdrawn);
+    });
+  }
+
   /** Shows exactly these changes on top of the records that the server has. */
   setPatches(patches: Map<string, ItemPatch>): Promise<void> {
     return this.writing.runExclusive(async () => {
@@ -118,9 +141,10 @@ export class LibraryStore {
     });
   }
 
+  /** Only the account's own files are noted, since it can repair no others. */
   async setDamaged(file: StoredFile, damaged: boolean): Promise<void> {
     const sql = damaged
-      ? 'INSERT OR REPLACE INTO damaged_files VALUES (?, ?)'
+      ? 'INSERT OR REPLACE INTO damaged_files SELECT ?, id FROM items WHERE id = ? AND owned = 1'
       : 'DELETE FROM damaged_files WHERE id = ? AND item_id = ?';
     await this.db.write([{ sql, rows: [[file.id, file.itemId]] }]);
   }

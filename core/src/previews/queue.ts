@@ -102,6 +102,7 @@ export class PreviewQueue {
     );
     this.progress.pending = 0;
     this.announce();
+    await this.services.library.wraps.catchUp();
     for (const result of results) if (result.status === 'rejected') throw result.reason;
   }
 

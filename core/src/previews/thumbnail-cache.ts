@@ -60,6 +60,10 @@ export class ThumbnailCache {
     await this.remove(`SELECT id FROM thumbnail_uses EXCEPT SELECT preview_id FROM items`, []);
   }
 
+  forget(ids: string[]): Promise<void> {
+    return this.remove('SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
+  }
+
   /** A full disk costs the cache an entry, and never the user a picture. */
   private note(use: Use): Promise<void> {
     return this.uses.add(use).catch(() => undefined);
@@ -83,7 +87,7 @@ export class ThumbnailCache {
     if (this.held > this.limit) await this.remove(BEYOND_LIMIT, [this.limit * TRIM_TO]);
   }
 
-  private async remove(select: string, values: number[]): Promise<void> {
+  private async remove(select: string, values: (number | string)[]): Promise<void> {
     await this.db.write(
       ['thumbnails', 'thumbnail_uses'].map((table) => ({
         sql: `DELETE FROM ${table} WHERE id IN (${select})`,

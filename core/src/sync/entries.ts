@@ -8,11 +8,13 @@ import type { PurgedItem } from '../library/item-rows.ts';
 import type { ItemNews } from '../library/store.ts';
 import type { StoredFile } from '../library/stored-item.ts';
 import type { Write } from '../ports/database.ts';
+import { IN_LIST } from '../store/state.ts';
+import { pageWrites } from './album-entries.ts';
 
 export interface EntryOpener {
   sodium: Sodium;
   keys: AccountKeys;
-  collections: Pick<Collections, 'key'>;
+  collections: Pick<Collections, 'get' | 'key' | 'authorKey'>;
 }
 
 /** What a page of changes means for the local database. */
@@ -22,18 +24,12 @@ export interface OpenedPage {
   writes: Write[];
 }
 
-/** Authenticates a page of one collection's changes. A record that fails never stops the others. */
-export function openEntries(
-  opener: EntryOpener,
-  collectionId: string,
-  entries: Entry[],
-): OpenedPage {
+/** Authenticates a page of the library's changes. A record that fails never stops the others. */
+export function openLibraryEntries(opener: EntryOpener, entries: Entry[]): OpenedPage {
   const { sodium, keys, collections } = opener;
-  const isLibrary = collectionId === keys.libraryId;
+  const collectionId = keys.libraryId;
   const news: ItemNews[] = [];
   const purged: PurgedItem[] = [];
-  const members: string[][] = [];
-  const removed: string[][] = [];
   const unreadable = new Set<string>();
 
   function attempt<T>(itemId: string, open: () => T): T[] {
@@ -54,20 +50,16 @@ export function openEntries(
 
   for (const entry of entries) {
     const id = entry.itemId;
-    if (entry.state === 'removed') {
-      if (!isLibrary) removed.push([collectionId, id]);
-    } else if (entry.state === 'purged') {
+    if (entry.state === 'purged') {
       const item = { id, revision: entry.revision };
       const open = (): PurgedItem => ({
         ...item,
         tombstone: openTombstone(sodium, keys, item, entry.tombstone),
       });
       purged.push(...attempt(id, open));
-    } else {
+    } else if (entry.state === 'present') {
       const files = entry.files.flatMap((listed) => attempt(id, () => storedFile(id, listed)));
       if (files.length === 0) unreadable.add(id);
-      else if (!isLibrary)
-        members.push([collectionId, id, JSON.stringify(files.map((file) => file.id))]);
       else {
         const open = (): ItemNews => {
           if (!entry.item) throw new KeepsakeError('damaged');
@@ -83,23 +75,13 @@ export function openEntries(
     }
   }
 
-  const ids = JSON.stringify(entries.map(({ itemId }) => itemId));
-  const writes: Write[] = [
-    { sql: 'INSERT OR REPLACE INTO entries VALUES (?, ?, ?)', rows: members },
-    { sql: 'DELETE FROM entries WHERE collection_id = ? AND item_id = ?', rows: removed },
-    {
-      sql: `DELETE FROM unreadable_entries
-        WHERE collection_id = ? AND item_id IN (SELECT value FROM json_each(?))`,
-      rows: [[collectionId, ids]],
-    },
-    {
-      sql: 'INSERT INTO unreadable_entries VALUES (?, ?)',
-      rows: [...unreadable].map((id) => [collectionId, id]),
-    },
-    {
-      sql: 'DELETE FROM lost_items WHERE id IN (SELECT value FROM json_each(?))',
-      rows: isLibrary ? [[ids]] : [],
-    },
-  ];
-  return { news, purged, writes };
+  const found = {
+    sql: `DELETE FROM lost_items WHERE id ${IN_LIST}`,
+    rows: [[JSON.stringify(entries.map(({ itemId }) => itemId))]],
+  };
+  return {
+    news,
+    purged,
+    writes: [...pageWrites(opener, collectionId, entries, unreadable), found],
+  };
 }

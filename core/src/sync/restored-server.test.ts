@@ -1,25 +1,11 @@
-import { cpSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { basename } from 'node:path';
 import { expect, test } from 'vitest';
 import { noise, writeFile } from '../../../testing/files.ts';
 import { startRig } from '../../../testing/rig.ts';
 import { exported } from '../../../testing/stored.ts';
 import { spyOnSource } from '../backup/testing/sources.ts';
-
-/** Copies the server's folder, and gives a function that puts the copy back. */
-async function snapshot(rig) {
-  const { server } = rig;
-  const copy = rig.folder('copy');
-  await server.stop();
-  cpSync(server.dataDir, copy, { recursive: true });
-  await server.restart();
-  return async () => {
-    await server.stop();
-    rmSync(server.dataDir, { recursive: true });
-    cpSync(copy, server.dataDir, { recursive: true });
-    await server.restart();
-  };
-}
+import { snapshot } from './testing/snapshot.ts';
 
 const names = (items) => items.map(({ name }) => name);
 

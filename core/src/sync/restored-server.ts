@@ -1,14 +1,16 @@
-import { purgeItems, updateItems, type Entry } from '@keepsake/protocol';
-import { peekCollection } from '../crypto/collection-record.ts';
+import { codeOf, purgeItems, updateItems, type Entry } from '@keepsake/protocol';
+import type { Collection } from '../crypto/collection-record.ts';
 import { sealItem, type ItemRevision } from '../crypto/item-record.ts';
 import { inBatches } from '../flow/batches.ts';
 import type { Library } from '../library/library.ts';
 import type { StoredItem } from '../library/stored-item.ts';
 import type { Database } from '../ports/database.ts';
 import type { AccountScope } from '../scope.ts';
+import { tolerating } from '../sharing/tolerate.ts';
 import { stateWrite } from '../store/state.ts';
 import { changePages } from './changes.ts';
-import type { ServerState } from './sync.ts';
+import { claimOf } from './records.ts';
+import type { ListedCollection, ServerState } from './sync.ts';
 
 type ApplyPage = (collectionId: string, page: Entry[]) => Promise<void>;
 
@@ -119,9 +121,41 @@ async function repeatPurges(
   );
 }
 
+/** Whether the server lacks a change, such as a revocation, that this device knows of. */
+export function isBehind(listed: ListedCollection | undefined, known: Collection): boolean {
+  const { revision, keyVersion } = claimOf(listed);
+  return revision < known.revision || keyVersion < known.keys.length;
+}
+
+async function resendAlbum(
+  scope: AccountScope,
+  library: Library,
+  album: Collection,
+  listed: ListedCollection | undefined,
+  apply: ApplyPage,
+): Promise<void> {
+  if (album.ownerId === scope.keys.accountId && isBehind(listed, album)) {
+    const replaces = claimOf(listed).revision;
+    const revision = Math.max(album.revision, replaces + 1);
+    await library.collections.put({ ...album, revision }, replaces).catch((error: unknown) => {
+      // Another device was first. If the server is still behind, the next sync notices.
+      if (codeOf(error) !== 'conflict') throw error;
+    });
+  }
+  if (album.deleted) return;
+  const known = await library.albums.itemIds(album.id);
+  const entries = await listAll(scope, album.id, apply);
+  const lacking = await library.store.items(known.filter((id) => !entries.has(id)));
+  const idsOf = (owned: boolean): string[] =>
+    lacking.filter((item) => item.owned === owned).map(({ id }) => id);
+  // Other people's items come back when their own devices send them.
+  await library.store.saveEntries(album.id, [], idsOf(false));
+  await library.wraps.put(album, idsOf(true));
+}
+
 /**
  * The server has gone back to an older copy. This device keeps all that it knows, and sends again
- * the records, albums and deletions that the server lacks. If it is cut short, it starts over.
+ * the records, albums, revocations, comments and deletions that the server lacks. If it is cut short, it starts over.
  */
 export async function resendWhatServerLacks(
   scope: AccountScope,
@@ -131,6 +165,7 @@ export async function resendWhatServerLacks(
 ): Promise<void> {
   const { db, keys } = scope;
   await db.write([stateWrite('epoch', 'restoring')]);
+  const comments = await library.comments.own();
   const known = await db.all<{ id: string }>('SELECT id FROM items WHERE owned = 1');
   const listed = await listAll(scope, keys.libraryId, apply);
   await inBatches(known, async (batch) => {
@@ -138,21 +173,18 @@ export async function resendWhatServerLacks(
   });
   await repeatPurges(scope, listed);
 
+  await tolerating(() => library.contacts.refresh());
   const onServer = new Map(state.collections.map((signed) => [signed.id, signed]));
-  for (const collection of library.collections.all()) {
-    if (collection.ownerId !== keys.accountId || collection.type === 'library') continue;
-    const signed = onServer.get(collection.id);
-    const serverRevision = signed ? peekCollection(signed).revision : 0;
-    if (collection.revision > serverRevision)
-      await library.collections.put(collection, serverRevision);
-    if (collection.deleted) continue;
-    const members = await library.albums.itemIds(collection.id);
-    const entries = await listAll(scope, collection.id, apply);
-    await library.albums.add(
-      collection.id,
-      members.filter((id) => !entries.has(id)),
-    );
+  const albums = library.collections.all().filter(({ type }) => type !== 'library');
+  // Deleted ones first, since the server takes no second partner.
+  for (const album of albums.sort((a, b) => Number(b.deleted) - Number(a.deleted))) {
+    const resend = (): Promise<void> =>
+      resendAlbum(scope, library, album, onServer.get(album.id), apply);
+    await (album.type === 'album' && album.ownerId === keys.accountId
+      ? resend()
+      : tolerating(resend));
   }
+  for (const comment of comments) await tolerating(() => library.comments.post(comment));
   await db.write([
     { sql: 'UPDATE collections SET synced_to = 0, backfill_before = NULL', rows: [[]] },
     stateWrite('epoch', state.epoch),

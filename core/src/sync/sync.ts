@@ -2,12 +2,17 @@ import { codeOf, syncState, type Entry, type OutputOf } from '@keepsake/protocol
 import type { Library } from '../library/library.ts';
 import type { Write } from '../ports/database.ts';
 import type { AccountScope } from '../scope.ts';
+import { settleShares } from '../sharing/settle.ts';
+import { tolerating } from '../sharing/tolerate.ts';
 import { readState, stateWrite } from '../store/state.ts';
+import { openAlbumEntries } from './album-entries.ts';
 import { changePages } from './changes.ts';
-import { openEntries } from './entries.ts';
-import { knownEntryCount, resendWhatServerLacks } from './restored-server.ts';
+import { openLibraryEntries } from './entries.ts';
+import { claimOf, syncRecords } from './records.ts';
+import { isBehind, knownEntryCount, resendWhatServerLacks } from './restored-server.ts';
 
 export type ServerState = OutputOf<typeof syncState>;
+export type ListedCollection = ServerState['collections'][number];
 
 interface Cursor {
   id: string;
@@ -27,8 +32,13 @@ async function apply(
     keys: scope.keys,
     collections: library.collections,
   };
-  const { news, purged, writes } = openEntries(opener, collectionId, entries);
-  await library.store.save(news, purged, [...writes, ...cursor]);
+  if (collectionId === scope.keys.libraryId) {
+    const { news, purged, writes } = openLibraryEntries(opener, entries);
+    await library.store.save(news, purged, [...writes, ...cursor]);
+  } else if (library.collections.get(collectionId)?.deleted === false) {
+    const { arrivals, removed, writes } = openAlbumEntries(opener, collectionId, entries);
+    await library.store.saveEntries(collectionId, arrivals, removed, [...writes, ...cursor]);
+  }
   library.changed();
 }
 
@@ -60,7 +70,11 @@ async function pull(
   }
   // Also after working back, since an entry that changed meanwhile has moved ahead.
   let reached = since;
-  for await (const page of changePages(scope.api, { collectionId, since })) {
+  for await (const listed of changePages(scope.api, { collectionId, since })) {
+    // An album's later entries may need a key or an author that only a later record has.
+    const isLibrary = collectionId === scope.keys.libraryId;
+    const page = isLibrary ? listed : listed.filter((entry) => entry.changedAt <= changedAt);
+    if (page.length === 0) break;
     reached = page.at(-1)!.changedAt;
     await apply(scope, library, collectionId, page, moveTo(reached, null));
   }
@@ -94,20 +108,30 @@ export async function syncOnce(scope: AccountScope, library: Library): Promise<v
   const { api, db, keys, host } = scope;
   // Counted first, so that an upload which lands meanwhile cannot look like a loss.
   const knownEntries = await knownEntryCount(db);
+  const { collections } = library;
+  const ownBefore = collections
+    .all()
+    .filter(({ ownerId, type }) => ownerId === keys.accountId && type !== 'library');
   let state = await api.call(syncState, {});
   if (!state.collections.some(({ id }) => id === keys.libraryId)) {
     await createLibrary(scope, library);
     state = await api.call(syncState, {});
   }
   const listed = new Map(state.collections.map((collection) => [collection.id, collection]));
-  for (const collection of listed.values())
-    await library.collections.accept(collection.id, collection);
+  await syncRecords(scope, library, state);
   library.setUsage(state.usage);
 
   const epoch = await readState<string>(db, 'epoch');
   const wasRestored =
     (epoch !== null && epoch !== state.epoch) ||
     knownEntries > (listed.get(keys.libraryId)?.entryCount ?? 0) ||
+    ownBefore.some((before) => {
+      const now = listed.get(before.id);
+      return (
+        !now ||
+        (!collections.holds(before.id, now) && claimOf(now).revision > 0 && isBehind(now, before))
+      );
+    }) ||
     (await readCursors(scope)).some(
       ({ id, synced_to }) => synced_to > (listed.get(id)?.changedAt ?? Infinity),
     );
@@ -121,13 +145,23 @@ export async function syncOnce(scope: AccountScope, library: Library): Promise<v
   const libraryFirst = (cursor: Cursor): number => Number(cursor.id !== keys.libraryId);
   for (const cursor of cursors.sort((a, b) => libraryFirst(a) - libraryFirst(b))) {
     const collection = listed.get(cursor.id);
-    if (!collection || library.collections.get(cursor.id)?.deleted) continue;
-    await pull(scope, library, cursor, collection.changedAt);
+    const known = collections.get(cursor.id);
+    if (!collection || !known || known.deleted) continue;
+    // Its newer record was refused, so its entries cannot be checked yet.
+    if (!collections.holds(cursor.id, collection) && known.type !== 'library') {
+      if (claimOf(collection).revision > known.revision) continue;
+    }
+    const pulling = (): Promise<void> => pull(scope, library, cursor, collection.changedAt);
+    await (known.ownerId === keys.accountId ? pulling() : tolerating(pulling));
   }
+  await settleShares(scope, library, state);
+  library.setSharing(state.sharing);
   await db.write([
+    stateWrite('sharing', state.sharing),
     stateWrite('epoch', state.epoch),
     stateWrite('usage', library.usage),
     stateWrite('syncedAt', host.clock.now()),
   ]);
   if (epoch === null) library.changed();
+  for (const listener of library.afterSync) listener(state);
 }

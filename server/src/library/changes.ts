@@ -7,6 +7,7 @@ export interface Change {
   itemIds: Iterable<string>;
   /** How many of the items have never had an entry in this collection. */
   added?: number;
+  /** If it is not given, an entry stays as it is. */
   removed?: boolean;
 }
 
@@ -42,7 +43,7 @@ export async function recordChange(tx: Db, now: number, change: Change): Promise
       .onConflict((listed) =>
         listed.columns(['item_id', 'collection_id']).doUpdateSet((row) => ({
           changed_at: row.ref('excluded.changed_at'),
-          removed: row.ref('excluded.removed'),
+          ...(change.removed !== undefined && { removed: row.ref('excluded.removed') }),
         })),
       )
       .execute();
@@ -53,6 +54,20 @@ export interface EntryKey {
   collection_id: string;
   item_id: string;
   removed: number;
+}
+
+/** For entries in several collections, which every caller locks in the same order. */
+export async function recordChanges(
+  tx: Db,
+  now: number,
+  entries: Omit<EntryKey, 'removed'>[],
+  isRemovedFrom?: (collectionId: string) => boolean,
+): Promise<void> {
+  const groups = Map.groupBy(entries, (entry) => entry.collection_id);
+  for (const collectionId of [...groups.keys()].sort()) {
+    const itemIds = groups.get(collectionId)!.map((entry) => entry.item_id);
+    await recordChange(tx, now, { collectionId, itemIds, removed: isRemovedFrom?.(collectionId) });
+  }
 }
 
 /** The items' entries in every collection. */

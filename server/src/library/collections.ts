@@ -2,27 +2,39 @@ import {
   KeepsakeError,
   MAX_COLLECTIONS,
   collectionRecord,
+  roster as rosterSchema,
   type CollectionRecord,
   type InputOf,
+  type Roster,
   type putCollection,
 } from '@keepsake/protocol';
 import type { Db } from '../database/tables.ts';
 import { parseInput } from '../http/errors.ts';
 import { withAccount } from '../quota/quota.ts';
-import { libraryIdOf } from './access.ts';
+import { mailInvitations, type MailingContext } from '../sharing/invitation-mail.ts';
+import { writeMembers } from '../sharing/members.ts';
+import { libraryIdOf, lockCollection } from './access.ts';
 
-function readRecord(text: string, accountId: string): CollectionRecord {
-  let json: unknown;
+type Put = InputOf<typeof putCollection>;
+
+const NOBODY: Roster = { salt: '', addresses: {}, invited: [] };
+
+function parseJson(text: string, field: string): unknown {
   try {
-    json = JSON.parse(text);
+    return JSON.parse(text);
   } catch (cause) {
-    throw new KeepsakeError('bad_request', { field: 'record' }, { cause });
+    throw new KeepsakeError('bad_request', { field }, { cause });
   }
-  const record = parseInput(collectionRecord, json);
+}
+
+function readRecord(put: Put, accountId: string): { record: CollectionRecord; roster: Roster } {
+  const record = parseInput(collectionRecord, parseJson(put.record, 'record'));
   if (record.ownerId !== accountId) throw new KeepsakeError('forbidden');
-  const untouched = !record.deleted && record.members.length === 0 && record.keyVersion === 1;
+  const untouched =
+    !record.deleted && record.members.length === 0 && record.keyVersion === 1 && !put.roster;
   if (record.type === 'library' && !untouched) throw new KeepsakeError('bad_request');
-  return record;
+  const roster = put.roster ? parseInput(rosterSchema, parseJson(put.roster, 'roster')) : NOBODY;
+  return { record, roster };
 }
 
 async function checkRoom(tx: Db, { ownerId, type }: CollectionRecord): Promise<void> {
@@ -36,42 +48,54 @@ async function checkRoom(tx: Db, { ownerId, type }: CollectionRecord): Promise<v
     throw new KeepsakeError('limit_reached', { limit: MAX_COLLECTIONS });
 }
 
-export async function writeCollection(
-  db: Db,
-  accountId: string,
-  { replaces, ...signed }: InputOf<typeof putCollection>,
-): Promise<void> {
-  const record = readRecord(signed.record, accountId);
-  const { id, type, revision } = record;
+/** False if the write is a repeat. */
+async function store(
+  tx: Db,
+  record: CollectionRecord,
+  { replaces, ...signed }: Put,
+): Promise<boolean> {
+  const { id, type, revision, ownerId, keyVersion } = record;
   const deleted = record.deleted ? (1 as const) : (0 as const);
-  const state = { ...signed, revision, deleted, key_version: record.keyVersion };
+  const roster = signed.roster ?? null;
+  const state = { ...signed, roster, revision, deleted, key_version: keyVersion };
 
-  await withAccount(db, accountId, async (tx) => {
-    const stored = await tx
-      .selectFrom('collections')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (!stored) {
-      if (replaces !== 0) throw new KeepsakeError('conflict');
-      await checkRoom(tx, record);
-      await tx
-        .insertInto('collections')
-        .values({ id, type, owner_id: accountId, changed_at: 0, entry_count: 0, ...state })
-        .execute();
-      return;
-    }
+  await lockCollection(tx, id);
+  const stored = await tx
+    .selectFrom('collections')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!stored) {
+    if (replaces !== 0) throw new KeepsakeError('conflict');
+    await checkRoom(tx, record);
+    await tx
+      .insertInto('collections')
+      .values({ id, type, owner_id: ownerId, changed_at: 0, entry_count: 0, ...state })
+      .execute();
+    return true;
+  }
 
-    if (stored.owner_id !== accountId) throw new KeepsakeError('conflict');
-    if (stored.record === signed.record) return;
-    if (stored.revision !== replaces || revision <= replaces) throw new KeepsakeError('conflict');
-    if (stored.type !== type || record.keyVersion < stored.key_version) {
-      throw new KeepsakeError('bad_request');
-    }
-    await tx.updateTable('collections').set(state).where('id', '=', id).execute();
-    if (deleted) {
-      await tx.deleteFrom('wraps').where('collection_id', '=', id).execute();
-      await tx.deleteFrom('entries').where('collection_id', '=', id).execute();
-    }
-  });
+  if (stored.owner_id !== ownerId) throw new KeepsakeError('conflict');
+  if (stored.record === signed.record) return false;
+  if (stored.revision !== replaces || revision <= replaces) throw new KeepsakeError('conflict');
+  if (stored.type !== type || keyVersion < stored.key_version)
+    throw new KeepsakeError('bad_request');
+  await tx.updateTable('collections').set(state).where('id', '=', id).execute();
+  if (deleted) {
+    for (const table of ['wraps', 'entries', 'comments'] as const)
+      await tx.deleteFrom(table).where('collection_id', '=', id).execute();
+  }
+  return true;
+}
+
+export async function writeCollection(
+  context: MailingContext,
+  accountId: string,
+  put: Put,
+): Promise<void> {
+  const { record, roster } = readRecord(put, accountId);
+  const invited = await withAccount(context.db, accountId, async (tx) =>
+    (await store(tx, record, put)) ? writeMembers(tx, context.settings, record, roster) : [],
+  );
+  await mailInvitations(context, record, invited);
 }

@@ -7,6 +7,7 @@ import {
 import type { Context } from '../context.ts';
 import { byId, forIds, insertAll } from '../database/batches.ts';
 import type { Db, Tables } from '../database/tables.ts';
+import { chargeRows } from '../limits/records.ts';
 import { withAccount } from '../quota/quota.ts';
 import { collectionToFill, ownItems } from './access.ts';
 import { entriesOf, recordChange, type EntryKey } from './changes.ts';
@@ -25,10 +26,11 @@ async function dropWraps(tx: Db, collectionId: string, itemIds: string[]): Promi
 export function addToCollection(
   { db, clock }: Pick<Context, 'db' | 'clock'>,
   accountId: string,
-  { collectionId, keyVersion, entries }: InputOf<typeof putEntries>,
+  { collectionId, keyVersion, refresh, entries }: InputOf<typeof putEntries>,
 ): Promise<string[]> {
   return withAccount(db, accountId, async (tx) => {
     const collection = await collectionToFill(tx, accountId, collectionId);
+    if (collection.role === 'viewer' && !refresh) throw new KeepsakeError('forbidden');
     if (collection.key_version !== keyVersion) throw new KeepsakeError('stale_key');
     const asked = new Map(entries.map(({ itemId, wraps }) => [itemId, wraps]));
     const items = await ownItems(tx, accountId, [...asked.keys()]);
@@ -38,11 +40,14 @@ export function addToCollection(
       ),
     );
 
+    const known = await entriesIn(tx, collectionId, [...items.keys()]);
+    const removed = new Map(known.map((entry) => [entry.item_id, entry.removed]));
+
     const missing = new Set<string>();
     const rows = new Map<string, Tables['wraps']>();
     const under = { collection_id: collectionId, key_version: keyVersion };
     for (const [itemId, wraps] of asked) {
-      if (!items.get(itemId)?.record) {
+      if (!items.get(itemId)?.record || (refresh && removed.get(itemId) !== 0)) {
         missing.add(itemId);
         continue;
       }
@@ -53,10 +58,11 @@ export function addToCollection(
     }
 
     const itemIds = [...new Set([...rows.values()].map((row) => row.item_id))];
-    const added = itemIds.length - (await entriesIn(tx, collectionId, itemIds)).length;
+    const added = itemIds.filter((id) => !removed.has(id)).length;
+    await chargeRows(tx, accountId, added);
     await dropWraps(tx, collectionId, itemIds);
     await insertAll(tx, 'wraps', rows.values());
-    await recordChange(tx, clock.now(), { collectionId, itemIds, added });
+    await recordChange(tx, clock.now(), { collectionId, itemIds, added, removed: false });
     return [...missing];
   });
 }
@@ -67,10 +73,18 @@ export function removeFromCollection(
   { collectionId, itemIds: asked }: InputOf<typeof removeEntries>,
 ): Promise<void> {
   return withAccount(db, accountId, async (tx) => {
-    await collectionToFill(tx, accountId, collectionId);
+    const { role } = await collectionToFill(tx, accountId, collectionId);
     const entries = await entriesIn(tx, collectionId, asked);
     const itemIds = entries.filter((entry) => !entry.removed).map((entry) => entry.item_id);
+    if (role !== 'owner' && (await ownItems(tx, accountId, itemIds)).size < itemIds.length)
+      throw new KeepsakeError('forbidden');
     await dropWraps(tx, collectionId, itemIds);
+    await forIds(itemIds, (batch) =>
+      tx
+        .deleteFrom('comments')
+        .where('collection_id', '=', collectionId)
+        .where('item_id', 'in', batch),
+    );
     await recordChange(tx, clock.now(), { collectionId, itemIds, removed: true });
   });
 }

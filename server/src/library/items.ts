@@ -1,8 +1,9 @@
 import type { InputOf, ItemState, OutputOf, updateItems } from '@keepsake/protocol';
 import type { Context } from '../context.ts';
+import { chargeRewrite } from '../limits/records.ts';
 import { withAccount } from '../quota/quota.ts';
-import { libraryIdOf, ownItems } from './access.ts';
-import { recordChange } from './changes.ts';
+import { isWithheld, libraryIdOf, ownItems } from './access.ts';
+import { entriesOf, recordChange, recordChanges } from './changes.ts';
 import type { ItemRow } from './schema.ts';
 
 /** `trashedAt` counts only if the state is in the trash. */
@@ -43,6 +44,7 @@ export function writeItems(
     }
 
     if (changed.size > 0) {
+      await chargeRewrite(tx, accountId, [...changed.values()]);
       await tx
         .insertInto('items')
         .values([...changed.values()])
@@ -58,6 +60,15 @@ export function writeItems(
         .execute();
       const collectionId = (await libraryIdOf(tx, accountId))!;
       await recordChange(tx, now, { collectionId, itemIds: changed.keys() });
+
+      // For other people, an entry goes and comes back with these flags.
+      const flipped = [...changed.values()]
+        .filter((item) => isWithheld(item) !== isWithheld(items.get(item.id)!))
+        .map(({ id }) => id);
+      const inAlbums = (await entriesOf(tx, flipped)).filter(
+        (entry) => !entry.removed && entry.collection_id !== collectionId,
+      );
+      await recordChanges(tx, now, inAlbums);
     }
     return { conflicts, missing };
   });

@@ -10,13 +10,15 @@ import { DAY } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
+import { refundRecords } from '../limits/records.ts';
 import { charge, totalCharged, totalPreviews, withAccount } from '../quota/quota.ts';
 import { dropPieces } from '../storage/pieces.ts';
 import { dropRepairsOf } from '../transfer/open-uploads.ts';
 import { libraryIdOf, ownItems } from './access.ts';
-import { entriesOf, recordChange } from './changes.ts';
+import { entriesOf, recordChanges } from './changes.ts';
 
 async function erase(tx: Db, now: number, accountId: string, itemIds: string[]): Promise<void> {
+  await refundRecords(tx, accountId, itemIds);
   const files = await forIds(itemIds, (batch) =>
     tx.deleteFrom('files').where('item_id', 'in', batch).returning(['id', 'kind', 'size']),
   );
@@ -30,13 +32,8 @@ async function erase(tx: Db, now: number, accountId: string, itemIds: string[]):
 
   const libraryId = await libraryIdOf(tx, accountId);
   const present = (await entriesOf(tx, itemIds)).filter((entry) => !entry.removed);
-  for (const [collectionId, entries] of Map.groupBy(present, (entry) => entry.collection_id)) {
-    await recordChange(tx, now, {
-      collectionId,
-      itemIds: entries.map((entry) => entry.item_id),
-      removed: collectionId !== libraryId,
-    });
-  }
+  await recordChanges(tx, now, present, (collectionId) => collectionId !== libraryId);
+  await forIds(itemIds, (batch) => tx.deleteFrom('comments').where('item_id', 'in', batch));
 }
 
 export function purge(

@@ -12,6 +12,7 @@ export interface CollectionRow {
   deleted: Flag;
   record: string;
   signature: string;
+  roster: string | null;
   /** The last timestamp given to one of its entries. */
   changed_at: number;
   entry_count: number;
@@ -74,6 +75,7 @@ export const libraryMigrations: Migrations = {
         .addColumn('entry_count', 'bigint', required)
         .addColumn('signature', 'text', required)
         .addColumn('record', 'text', required)
+        .addColumn('roster', 'text')
         .execute();
       await db.schema
         .createTable('items')
@@ -102,7 +104,8 @@ export const libraryMigrations: Migrations = {
       await db.schema
         .createTable('entries')
         .addColumn('collection_id', 'text', partOf('collections.id'))
-        .addColumn('item_id', 'text', partOf('items.id'))
+        // It outlives an erased account's item, to tell the other members' devices of the removal.
+        .addColumn('item_id', 'text', required)
         .addColumn('changed_at', 'bigint', required)
         .addColumn('removed', 'integer', required)
         .addPrimaryKeyConstraint('entries_key', ['item_id', 'collection_id'])

@@ -1,6 +1,7 @@
 import type {
   Entry,
   InputOf,
+  ListedComment,
   ListedFile,
   OutputOf,
   listChanges,
@@ -9,9 +10,16 @@ import type {
 import type { Context } from '../context.ts';
 import { forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
+import { countDeliveries } from '../links/deliveries.ts';
 import { readUsage } from '../quota/quota.ts';
 import { readState } from '../recovery/state.ts';
-import { collectionToRead, visibleCollections, type CollectionFacts } from './access.ts';
+import { readSharingState } from '../sharing/state.ts';
+import {
+  collectionToRead,
+  isWithheld,
+  visibleCollections,
+  type CollectionFacts,
+} from './access.ts';
 
 export async function readSyncState(
   { db, settings }: Pick<Context, 'db' | 'settings'>,
@@ -21,13 +29,16 @@ export async function readSyncState(
   return {
     epoch: (await readState(db, 'epoch'))!,
     usage: await readUsage(db, settings, accountId),
-    collections: collections.map(({ id, record, signature, changed_at, entry_count }) => ({
+    collections: collections.map(({ id, record, signature, roster, changed_at, entry_count }) => ({
       id,
       record,
       signature,
+      roster: roster ?? undefined,
       changedAt: changed_at,
       entryCount: entry_count,
     })),
+    sharing: await readSharingState({ db, settings }, accountId, collections),
+    linkUploads: await countDeliveries(db, accountId),
   };
 }
 
@@ -59,15 +70,33 @@ async function filesOf(
   return files;
 }
 
+async function commentsOn(
+  db: Db,
+  collectionId: string,
+  itemIds: string[],
+): Promise<Map<string, ListedComment[]>> {
+  const rows = await forIds(itemIds, (batch) =>
+    db
+      .selectFrom('comments')
+      .select(['id', 'item_id', 'author_id as authorId', 'key_version as keyVersion'])
+      .select(['record', 'signature'])
+      .where('collection_id', '=', collectionId)
+      .where('item_id', 'in', batch),
+  );
+  return Map.groupBy(rows, (row) => row.item_id);
+}
+
 async function readPage(
   tx: Db,
+  readerId: string,
   collection: CollectionFacts,
   { since, before, limit }: InputOf<typeof listChanges>,
 ): Promise<OutputOf<typeof listChanges>> {
   const found = await tx
     .selectFrom('entries')
-    .innerJoin('items', 'items.id', 'entries.item_id')
+    .leftJoin('items', 'items.id', 'entries.item_id')
     .select(['item_id', 'changed_at', 'removed', 'owner_id', 'revision', 'record', 'tombstone'])
+    .select('hidden')
     .where('collection_id', '=', collection.id)
     .where('changed_at', '>', since)
     .where('changed_at', '<', before ?? Number.MAX_SAFE_INTEGER)
@@ -75,28 +104,36 @@ async function readPage(
     .limit(limit + 1)
     .execute();
   const rows = found.slice(0, limit);
-  const files = await filesOf(
-    tx,
-    collection,
-    rows.map((row) => row.item_id),
-  );
+  const shown = rows
+    .filter(({ removed, owner_id }) => !removed && owner_id !== null)
+    .filter((row) => row.owner_id === readerId || !isWithheld({ ...row, hidden: row.hidden! }))
+    .map((row) => row.item_id);
+  const files = await filesOf(tx, collection, shown);
+  const comments = await commentsOn(tx, collection.id, shown);
 
   const entries = rows.map((row): Entry => {
-    const { item_id: itemId, changed_at: changedAt, revision, record } = row;
-    if (row.removed) return { itemId, changedAt, state: 'removed' };
+    const { item_id: itemId, changed_at: changedAt, record } = row;
+    const revision = row.revision!;
+    if (!files.has(itemId)) return { itemId, changedAt, state: 'removed' };
     if (record === null) {
       return { itemId, changedAt, state: 'purged', revision, tombstone: row.tombstone! };
     }
-    const item = collection.type === 'library' ? { revision, record } : undefined;
-    const ownerId = row.owner_id;
-    return { itemId, changedAt, state: 'present', ownerId, files: files.get(itemId)!, item };
+    return {
+      itemId,
+      changedAt,
+      state: 'present',
+      ownerId: row.owner_id!,
+      files: files.get(itemId)!,
+      item: collection.type === 'library' ? { revision, record } : undefined,
+      comments: comments.get(itemId),
+    };
   });
   return { entries, more: found.length > limit };
 }
 
 export function readChanges(
   db: Db,
-  accountId: string,
+  readerId: string,
   query: InputOf<typeof listChanges>,
 ): Promise<OutputOf<typeof listChanges>> {
   // One view of the database, so that a purge cannot leave a listed item without its files.
@@ -104,6 +141,6 @@ export function readChanges(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) =>
-      readPage(tx, await collectionToRead(tx, accountId, query.collectionId), query),
+      readPage(tx, readerId, await collectionToRead(tx, readerId, query.collectionId), query),
     );
 }

@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 import { PLAN_ROWS } from '../../family/testing/route-rows.ts';
 import { LINK_ROWS } from '../../links/testing/route-rows.ts';
 import { MODEL_ROWS } from '../../models/testing/route-rows.ts';
+import { SHARING_ROWS } from '../../sharing/testing/route-rows.ts';
 import { newId } from '../secrets.ts';
 import { newPasswordLock, newPhraseLock, random } from './person.ts';
 import type { Owned } from './world.ts';
@@ -120,6 +121,7 @@ export const ROUTE_TABLE: Row[] = [
   ),
 
   ...PLAN_ROWS,
+  ...SHARING_ROWS,
   ...LINK_ROWS,
   ...MODEL_ROWS,
 ];

@@ -1,0 +1,124 @@
+import { KeepsakeError, MAX_COMMENT_LENGTH, codeOf } from '@keepsake/protocol';
+import { z } from 'zod';
+import type { ActionQueue } from '../actions/queue.ts';
+import { randomId } from '../crypto/ids.ts';
+import type { Library } from '../library/library.ts';
+import type { AccountScope } from '../scope.ts';
+import { isShared, roleIn } from '../sharing/membership.ts';
+import type { CommentsApi, Thread } from './api.ts';
+import type { StoredComment } from './store.ts';
+
+declare module '../actions/api.ts' {
+  interface ActionKinds {
+    addComment: StoredComment;
+    deleteComment: { id: string };
+  }
+}
+
+const CLOCK_SLACK_MS = 3_600_000;
+
+const draftOf = (itemId: string): string => `draft/${itemId}`;
+
+function handleCommentActions(
+  { values }: AccountScope,
+  library: Library,
+  actions: ActionQueue,
+): void {
+  async function post(comment: StoredComment): Promise<void> {
+    if (!library.collections.get(comment.collectionId)) throw new KeepsakeError('not_found');
+    await library.comments.post(comment);
+  }
+
+  async function addComment(comment: StoredComment): Promise<void> {
+    try {
+      await post(comment).catch(async (error: unknown) => {
+        if (codeOf(error) !== 'stale_key') throw error;
+        await library.sync();
+        await post(comment);
+      });
+    } catch (error) {
+      // What was written is not lost with a refusal: it becomes the draft again.
+      const isFinal = ['forbidden', 'not_found', 'limit_reached'].includes(codeOf(error));
+      const name = draftOf(comment.itemId);
+      if (isFinal && !(await values.get(name, z.string()))) await values.set(name, comment.text);
+      throw error;
+    }
+  }
+
+  actions.handle({ addComment, deleteComment: ({ id }) => library.comments.delete(id) }, async () =>
+    library.changed(),
+  );
+}
+
+/** Call it before the action queue starts. */
+export function openComments(
+  scope: AccountScope,
+  library: Library,
+  actions: ActionQueue,
+): CommentsApi {
+  const { host, keys, values } = scope;
+  handleCommentActions(scope, library, actions);
+
+  async function threads(itemId: string): Promise<Thread[]> {
+    // Read first, so that a comment which lands meanwhile is in one list or the other.
+    const queued = actions.pending('addComment').map(({ data }) => data);
+    const deleted = actions.pending('deleteComment').map(({ data }) => data.id);
+    const item = await library.store.item(itemId);
+    const stored = await library.comments.onItems([itemId]);
+    const waiting = queued.filter(
+      (comment) => comment.itemId === itemId && !stored.some(({ id }) => id === comment.id),
+    );
+    const commentsIn = (collectionId: string): Thread['comments'] =>
+      [...stored, ...waiting]
+        .filter((comment) => comment.collectionId === collectionId && !deleted.includes(comment.id))
+        .map((comment) => ({
+          id: comment.id,
+          text: comment.text,
+          createdAt: comment.createdAt,
+          author: library.comments.authorEmail(comment),
+          waiting: waiting.includes(comment),
+        }));
+
+    const albums = (await library.albums.ofItems([itemId])).get(itemId) ?? [];
+    const shared = albums.flatMap((album): Thread[] => {
+      const collection = library.collections.get(album.id);
+      const comments = commentsIn(album.id);
+      if (!collection || (!isShared(collection, keys.accountId) && comments.length === 0))
+        return [];
+      return [{ album, canComment: roleIn(collection, keys.accountId) !== 'viewer', comments }];
+    });
+    const own = { album: null, canComment: true, comments: commentsIn(keys.libraryId) };
+    return item?.owned ? [own, ...shared] : shared;
+  }
+
+  function saveDraft(itemId: string, text: string): Promise<void> {
+    return text === '' ? values.remove(draftOf(itemId)) : values.set(draftOf(itemId), text);
+  }
+
+  return {
+    threads,
+    async add(itemId, albumId, typed) {
+      const text = typed.normalize('NFC').trim();
+      if (text === '' || [...text].length > MAX_COMMENT_LENGTH)
+        throw new KeepsakeError('invalid_comment');
+      const thread = (await threads(itemId)).find(({ album }) => (album?.id ?? null) === albumId);
+      if (!thread?.canComment) throw new KeepsakeError(thread ? 'forbidden' : 'not_found');
+      // A reply follows what it answers, even if this device's clock is a little behind.
+      const now = host.clock.now();
+      const recent = thread.comments.filter(({ createdAt }) => createdAt < now + CLOCK_SLACK_MS);
+      const createdAt = Math.max(now, ...recent.map((comment) => comment.createdAt + 1));
+      await saveDraft(itemId, '');
+      await actions.submit('addComment', {
+        id: randomId(host.crypto.sodium),
+        itemId,
+        collectionId: albumId ?? keys.libraryId,
+        authorId: keys.accountId,
+        createdAt,
+        text,
+      });
+    },
+    delete: (id) => actions.submit('deleteComment', { id }),
+    draft: async (itemId) => (await values.get(draftOf(itemId), z.string())) ?? '',
+    saveDraft,
+  };
+}

@@ -1,0 +1,3 @@
+export * from './addresses.ts';
+export * from './comments.ts';
+export * from './members.ts';
