@@ -87,7 +87,7 @@ export default function AlbumsScreen(): ReactElement {
   const header = (
     <>
       <Shortcuts />
-      <Pills
+      <Pills<Filter>
         label={t('filter.label')}
         options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
         value={filter}
