@@ -18,6 +18,7 @@ import phone from './locales/en/phone.json';
 import plans from './locales/en/plans.json';
 import search from './locales/en/search.json';
 import settings from './locales/en/settings.json';
+import sharing from './locales/en/sharing.json';
 import viewer from './locales/en/viewer.json';
 import web from './locales/en/web.json';
 
@@ -38,6 +39,7 @@ const en = {
   search,
   links,
   collect,
+  sharing,
   settings,
   viewer,
   web,

@@ -10,6 +10,7 @@ import { memoriesArea } from '../screens/memories/routes';
 import { plansArea } from '../screens/plans/routes';
 import { searchArea } from '../screens/search/routes';
 import { settingsArea } from '../screens/settings/routes';
+import { sharingArea } from '../screens/sharing/routes';
 import { trashArea } from '../screens/trash/routes';
 import { viewerArea } from '../screens/viewer/routes';
 import type { Area } from './types';
@@ -28,6 +29,7 @@ export const areas: Area[] = [
   lockArea,
   plansArea,
   memoriesArea,
+  sharingArea,
   linksArea,
   hostArea,
 ];

@@ -22,6 +22,10 @@ const MODULES: [names: string[], load: Loader][] = [
   [['album', 'favourite', 'hide', 'unhide'], () => import('../commands/organise/index.ts')],
   [['search', 'people'], () => import('../commands/search.ts')],
   [['link'], () => import('../commands/links/index.ts')],
+  [
+    ['share', 'partner', 'comment', 'confirm-address'],
+    () => import('../commands/sharing/index.ts'),
+  ],
   [['desktop'], () => import('../commands/desktop.ts')],
   [['serve'], () => import('../commands/serve.ts')],
   [['admin'], () => import('../commands/admin.ts')],
