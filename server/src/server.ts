@@ -133,7 +133,8 @@ export async function startServer(
     const routes = addRoutes(app, services);
     const scheduler = new Scheduler(services, allJobs(services));
     // With SQLite there is no other server, so what was being written is left over from a crash.
-    if (!services.settings.database) await abandonAllDrafts(services.db);
+    // A full disk must not stop the start, and drafts also expire by themselves.
+    if (!services.settings.database) await abandonAllDrafts(services.db).catch(() => undefined);
     const url = await listen(app, services.settings);
     if (!overrides.manualJobs) await scheduler.start();
     const close = async (): Promise<void> => {
