@@ -70,6 +70,14 @@ test('a draft and an unsent comment outlast a restart, and the comment lands onc
   expect(await read(ben, first)).toEqual([['Trip', `${OWNER}: Hello`]]);
 });
 
+test("a hidden item's comments and draft need the vault", async () => {
+  const { owner, first } = await sharedTrip();
+  const { comments, library } = owner.client;
+  await library.setHidden([first], true);
+  for (const read of [comments.threads, comments.draft])
+    await expect(read(first)).rejects.toMatchObject({ code: 'vault_shut' });
+});
+
 test('a comment that is refused becomes the draft again', async () => {
   const { owner, ben, trip, first } = await sharedTrip();
   await owner.client.sharing.invite(trip, BEN, 'viewer');

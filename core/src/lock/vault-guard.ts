@@ -5,7 +5,7 @@ import { IN_LIST } from '../store/state.ts';
 import type { Lock } from './lock.ts';
 import { isInVault } from './vault-views.ts';
 
-type Guarded = Pick<SignedInClient, 'library' | 'media' | 'exports'>;
+type Guarded = Pick<SignedInClient, 'library' | 'media' | 'exports' | 'comments'>;
 
 /**
  * Every other view leaves hidden items out by itself. These are the calls that can still reach one,
@@ -16,7 +16,7 @@ export function guardVault<Client extends Guarded>(
   db: Database,
   client: Client,
 ): Client {
-  const { library, media, exports } = client;
+  const { library, media, exports, comments } = client;
 
   async function anyHidden(ids: string[]): Promise<boolean> {
     const sql = `SELECT 1 FROM items WHERE id ${IN_LIST} AND +hidden = 1 LIMIT 1`;
@@ -51,6 +51,12 @@ export function guardVault<Client extends Guarded>(
       open: (request) => picture(request.itemId, () => media.open(request)),
       sampleBytes: (id) => picture(id, () => media.sampleBytes(id)),
     } satisfies Guarded['media'],
+    comments: {
+      ...comments,
+      threads: (id) => onItems([id], () => comments.threads(id)),
+      draft: (id) => onItems([id], () => comments.draft(id)),
+      add: (id, albumId, text) => onItems([id], () => comments.add(id, albumId, text)),
+    } satisfies Guarded['comments'],
     exports: {
       ...exports,
       async run(request) {
