@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { getClient } from '../../state/engine';
 import { queryClient } from '../../state/queries';
 import { useSummary } from '../library/reads';
+import { useSharing } from '../sharing/reads';
 
 const KEY = ['session', 'plans'];
 /** Only the server knows when a plan ends or an invitation arrives. */
@@ -28,8 +29,12 @@ export function usePlans(): UseQueryResult<Plan[]> {
 }
 
 export function useFamily(): UseQueryResult<FamilyOverview> {
+  // Invitations are held back until the address is confirmed.
+  const isConfirmed = useSharing().data?.addressConfirmed;
   return useQuery({
-    queryKey: [...KEY, 'family'],
+    queryKey: [...KEY, 'family', isConfirmed],
+    enabled: isConfirmed !== undefined,
+    placeholderData: keepPreviousData,
     queryFn: () => getClient().family.overview(),
     ...ASK_AGAIN,
   });

@@ -4,10 +4,11 @@ import { Notice } from '../../components';
 import { Intro } from '../../components/account/Intro';
 import { FamilyInvitation } from '../../components/plans/FamilyInvitation';
 import { FamilyMembers } from '../../components/plans/FamilyMembers';
-import { InviteForm } from '../../components/plans/InviteForm';
+import { FamilyInviteForm } from '../../components/plans/FamilyInviteForm';
 import { PlanNotice } from '../../components/plans/PlanNotice';
 import { UpgradeButton } from '../../components/plans/UpgradeButton';
 import { ServerPage } from '../../components/ServerPage';
+import { ConfirmAddress } from '../../components/sharing/ConfirmAddress';
 import { useEntitlement, useFamily } from '../../lib/plans/reads';
 
 export default function FamilyScreen(): ReactElement {
@@ -20,6 +21,7 @@ export default function FamilyScreen(): ReactElement {
       {({ family, invitations }) => (
         <>
           <Intro>{t('family.intro')}</Intro>
+          <ConfirmAddress />
           {invitations.map((invitation) => (
             <FamilyInvitation key={invitation.id} {...invitation} />
           ))}
@@ -27,7 +29,7 @@ export default function FamilyScreen(): ReactElement {
           {entitlement &&
             family?.role !== 'member' &&
             (isPaid ? (
-              <InviteForm />
+              <FamilyInviteForm />
             ) : (
               <Notice message={t('family.needsPlan')}>
                 <UpgradeButton kind="link" />

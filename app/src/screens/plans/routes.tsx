@@ -18,5 +18,7 @@ export const plansArea: Area = {
     { name: 'Family', component: FamilyScreen, path: 'settings/family' },
     { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'settings/delete-account' },
   ],
+  // Fresh proof can mean leaving for the authenticator, and the app may lock meanwhile.
+  outlastsLock: true,
   settingsRows: { account: [PlanRow, FamilyRow, SupportRow, DeleteAccountRow] },
 };

@@ -1,41 +1,26 @@
 import type { SentInvitation } from '@keepsake/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, SettingsGroup, Text, TextField } from '..';
+import { Button, Notice, SettingsGroup, Text } from '..';
 import { copyText } from '../../lib/account/copy';
-import { useForm } from '../../lib/account/use-form';
 import { refreshPlans } from '../../lib/plans/reads';
 import { getClient } from '../../state/engine';
-import { verbatim } from '../account/fields';
-import { FormStatus } from '../account/FormStatus';
+import { InviteForm } from '../sharing/InviteForm';
 
-export function InviteForm(): ReactElement {
+export function FamilyInviteForm(): ReactElement {
   const { t } = useTranslation('plans');
-  const [email, setEmail] = useState('');
   const [sent, setSent] = useState<(SentInvitation & { email: string }) | null>(null);
   const link = sent?.signUp?.link;
 
-  const form = useForm(async () => {
+  async function invite(email: string): Promise<void> {
     setSent(null);
     const invitation = await getClient().family.invite(email).finally(refreshPlans);
     setSent({ ...invitation, email: email.trim() });
-    setEmail('');
-  });
+  }
 
   return (
     <SettingsGroup padded>
-      <TextField
-        {...verbatim}
-        label={t('family.email')}
-        inputMode="email"
-        enterKeyHint="send"
-        value={email}
-        error={form.errors.email}
-        onChangeText={setEmail}
-        onSubmitEditing={() => form.submit()}
-      />
-      <FormStatus form={form} />
-      <Button label={t('family.invite')} busy={form.busy} onPress={form.submit} />
+      <InviteForm label={t('family.email')} action={t('family.invite')} onSubmit={invite} />
       {sent && (
         <Notice
           tone={sent.mail === 'failed' ? 'bad' : 'accent'}
