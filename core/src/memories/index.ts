@@ -40,9 +40,10 @@ export function memoriesClient({ db, host }: Pick<AccountScope, 'db' | 'host'>):
       `SELECT substr(taken_local, 1, 10) AS day, count(*) AS count FROM ${GALLERY} GROUP BY 1 ORDER BY 1`,
     );
     // Beside max(), SQLite takes the bare columns from that same row: where the day ended.
+    // The plus keeps it on the index of located items.
     const located = await db.all<Point & { day: string }>(
       `SELECT substr(taken_local, 1, 10) AS day, max(taken_local), lat, lng
-      FROM ${GALLERY} AND lat IS NOT NULL GROUP BY 1`,
+      FROM ${GALLERY} AND lat IS NOT NULL GROUP BY +day`,
     );
     const points = new Map(located.map((point) => [point.day, point]));
     const found = findStories(days.map((day) => ({ ...day, at: points.get(day.day) ?? null })));

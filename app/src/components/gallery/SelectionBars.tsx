@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Selection } from '../../lib/library/selection';
 import type { SelectionAction } from '../../navigation/types';
-import { space, themed, useColors, useIsWide } from '../../theme';
+import { space, themed, useColors } from '../../theme';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { Icon } from '../Icon';
@@ -14,6 +14,10 @@ import { Text } from '../Text';
 import { toastError } from '../Toast';
 import { Touchable } from '../Touchable';
 import { actionWidth } from './action-rows';
+
+/** Beside the tabs' rail, the count and all the actions need this much. */
+const ROOMY_WINDOW = 1024;
+const useRoomInHeader = (): boolean => useWindowDimensions().width >= ROOMY_WINDOW;
 
 interface Props {
   selection: Selection;
@@ -31,7 +35,7 @@ function ActionButton({
 }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const wide = useIsWide();
+  const wide = useRoomInHeader();
   const nothing = useStore(selection, (state) => state.ids.size === 0);
   const [busy, setBusy] = useState(false);
   const tone = action.danger ? 'bad' : 'strong';
@@ -78,7 +82,7 @@ function Actions({ selection, actions }: Props): ReactElement[] {
 /** Stands in for a grid's header while selecting. In a wide window it holds the actions too. */
 export function SelectionHeader({ selection, actions }: Props): ReactElement {
   const { t } = useTranslation('gallery');
-  const wide = useIsWide();
+  const wide = useRoomInHeader();
   const count = useStore(selection, (state) => state.ids.size);
   const { end, selectAll } = selection.getState();
   return (
@@ -103,7 +107,7 @@ export function SelectionHeader({ selection, actions }: Props): ReactElement {
 export function SelectionFooter(props: Props): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  if (useIsWide()) return null;
+  if (useRoomInHeader()) return null;
   return (
     <View role="toolbar" style={[styles.footer, { paddingBottom: bottom }]}>
       <Actions {...props} />

@@ -7,6 +7,7 @@ import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { memoryWords } from '../../lib/memories';
 import { overPicture, radius, space, useIsWide } from '../../theme';
 import { Cover } from '../albums/Cover';
+import { SCRUBBER_WIDTH } from '../gallery/DateScrubber';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -16,12 +17,24 @@ const CARD_HEIGHT = 180;
 const PITCH = CARD_WIDTH + space.sm;
 const DRAG_POINTS = 10;
 
-function Card({ memory, onPress }: { memory: Memory; onPress(): void }): ReactElement {
+interface CardProps {
+  memory: Memory;
+  /** The Tab key stops at it. */
+  inReach: boolean;
+  onPress(): void;
+}
+
+function Card({ memory, inReach, onPress }: CardProps): ReactElement {
   const { t } = useTranslation('memories');
   const { title, when } = memoryWords(memory);
   const { id: itemId, previewId, blurhash } = memory.cover;
   return (
-    <Touchable aria-label={t('named', { title, when })} onPress={onPress} style={styles.card}>
+    <Touchable
+      aria-label={t('named', { title, when })}
+      tabIndex={inReach ? 0 : -1}
+      onPress={onPress}
+      style={styles.card}
+    >
       <Cover cover={{ itemId, previewId, blurhash }} style={StyleSheet.absoluteFill} />
       <View style={styles.caption}>
         <Text variant="callout" bold maxFontSizeMultiplier={1.3} style={styles.words}>
@@ -35,68 +48,93 @@ function Card({ memory, onPress }: { memory: Memory; onPress(): void }): ReactEl
   );
 }
 
-export function MemoryCarousel({ memories }: { memories: Memory[] }): ReactElement {
+/** The carousel shows screen readers only its current item, so each item is a whole row of cards. */
+function Rows({ memories, perRow }: { memories: Memory[]; perRow: number }): ReactElement {
   const { t } = useTranslation('memories');
   const navigation = useNavigation();
-  const wide = useIsWide();
-  const [width, setWidth] = useState(useWindowDimensions().width);
   const carousel = useRef<CarouselRef>(null);
+  const [current, setCurrent] = useState(0);
   // With a mouse, letting go after a drag also clicks the card under it.
   const dragged = useRef(false);
-  const count = Math.max(1, Math.floor(width / PITCH) - 1);
+  const rows = Array.from({ length: Math.ceil(memories.length / perRow) }, (_, row) =>
+    memories.slice(row * perRow, (row + 1) * perRow),
+  );
 
   return (
-    <View
-      role="region"
-      aria-label={t('label')}
-      style={[styles.frame, !wide && styles.inset]}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      onPointerDown={() => (dragged.current = false)}
-    >
+    <View onPointerDown={() => (dragged.current = false)}>
       <Carousel
         ref={carousel}
-        data={memories}
-        keyExtractor={({ kind, from }) => `${kind} ${from}`}
+        data={rows}
         loop={false}
-        itemSize={PITCH}
-        snapMode="nearest"
-        overscrollEnabled={false}
-        scrollEnabled={memories.length * PITCH > width - space.lg}
+        itemSize={perRow * PITCH}
+        scrollEnabled={rows.length > 1}
         style={styles.carousel}
         // Up and down belongs to the grid.
         onConfigurePanGesture={(pan) => pan.activeOffsetX([-DRAG_POINTS, DRAG_POINTS])}
         onScrollStart={() => (dragged.current = true)}
-        onSnapToItem={() => (dragged.current = false)}
-        renderItem={({ item: { cover, ...name } }) => (
-          <Card
-            memory={{ cover, ...name }}
-            onPress={() => dragged.current || navigation.navigate('Story', name)}
-          />
+        onSnapToItem={(row) => {
+          dragged.current = false;
+          setCurrent(row);
+        }}
+        renderItem={({ item: row, index }) => (
+          <View style={styles.row}>
+            {row.map(({ cover, ...name }) => (
+              <Card
+                key={`${name.kind} ${name.from}`}
+                memory={{ cover, ...name }}
+                inReach={index === current}
+                onPress={() => dragged.current || navigation.navigate('Story', name)}
+              />
+            ))}
+          </View>
         )}
       />
-      {wide && memories.length * PITCH > width && (
-        <View style={[StyleSheet.absoluteFill, styles.turners]}>
-          <IconButton
-            kind="overPicture"
-            icon="chevron-back"
-            label={t('earlier')}
-            onPress={() => carousel.current?.prev({ count })}
-          />
+      <View style={[StyleSheet.absoluteFill, styles.turners]}>
+        <View>
+          {current > 0 && (
+            <IconButton
+              kind="overPicture"
+              icon="chevron-back"
+              label={t('earlier')}
+              onPress={() => carousel.current?.prev()}
+            />
+          )}
+        </View>
+        {current < rows.length - 1 && (
           <IconButton
             kind="overPicture"
             icon="chevron-forward"
             label={t('later')}
-            onPress={() => carousel.current?.next({ count })}
+            onPress={() => carousel.current?.next()}
           />
-        </View>
-      )}
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function MemoryCarousel({ memories }: { memories: Memory[] }): ReactElement {
+  const { t } = useTranslation('memories');
+  const wide = useIsWide();
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const perRow = Math.max(1, Math.floor(width / PITCH));
+  return (
+    <View
+      role="region"
+      aria-label={t('label')}
+      style={[styles.frame, wide ? styles.besideScrubber : styles.inset]}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <Rows key={`${perRow} ${memories.length}`} memories={memories} perRow={perRow} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { paddingBottom: space.sm },
-  inset: { paddingLeft: space.lg },
+  inset: { marginLeft: space.lg },
+  besideScrubber: { marginRight: SCRUBBER_WIDTH },
+  row: { flexDirection: 'row', gap: space.sm },
   carousel: { width: '100%', height: CARD_HEIGHT },
   card: {
     width: CARD_WIDTH,
