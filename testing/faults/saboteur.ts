@@ -48,7 +48,7 @@ export class Saboteur {
       this.landed.push(fault);
       return { harm: fault, share: dice.between(0, 99) / 100 };
     }
-    const delayMs = isFilling(fault) ? 0 : dice.between(0, 2 ** dice.between(0, 6));
+    const delayMs = dice.between(0, 2 ** dice.between(0, isFilling(fault) ? 3 : 6));
     const spareBytes = dice.oneIn(2) ? 0 : dice.between(1, 40) * 4096;
     const strike = (): void =>
       void this.underWay.push(this.strike(fault, client, delayMs, spareBytes));

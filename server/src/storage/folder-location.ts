@@ -10,6 +10,9 @@ import { MARKER_KEY, contentOf, type Content, type Location, type Span } from '.
 /** Each sync occupies one of Node's few threads, and the database's must not queue behind them. */
 const fileSyncs = pLimit(8);
 
+/** The database may share the disk, and a deletion writes before it frees anything. */
+const RESERVE_BYTES = 64 * 1024 * 1024;
+
 function isMissing(error: unknown): boolean {
   return (error as NodeJS.ErrnoException).code === 'ENOENT';
 }
@@ -50,6 +53,13 @@ export class FolderLocation implements Location {
       if (isMissing(error) && dirname(path) !== path) return this.volume(dirname(path));
       throw error;
     }
+  }
+
+  async requireRoom(size: number): Promise<void> {
+    const { blocks, bavail, bsize } = await statfs(this.root);
+    // Some network file systems give no figures.
+    if (blocks > 0 && bavail * bsize < size + RESERVE_BYTES)
+      throw new Error('the disk is nearly full');
   }
 
   create(key: string, content: Content): Promise<void> {

@@ -27,6 +27,8 @@ export interface Location {
   initialise(marker: Uint8Array): Promise<void>;
   /** Tells apart the file systems that a folder may find itself on. */
   volume(): Promise<string>;
+  /** Throws unless an upload of this size leaves room for deleting. */
+  requireRoom?(size: number): Promise<void>;
   /** For a key that nobody reads yet. A failure may leave a part behind. */
   create(key: string, content: Content): Promise<void>;
   /** Readers see the old content or the new, never a mix. */

@@ -73,7 +73,8 @@ export class Locations {
       });
       await this.queueEverything(location);
     }
-    for (const location of available) await this.remember(location);
+    // A full disk must not keep the server from starting, and so from serving what it has.
+    for (const location of available) await this.remember(location).catch(() => undefined);
   }
 
   stateOf(location: Location): LocationState {

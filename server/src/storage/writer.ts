@@ -97,6 +97,7 @@ export class ObjectWriter {
     for (const location of candidates) {
       if (!replay.possible) break;
       try {
+        await location.requireRoom?.(size);
         await location.create(objectKey(id), { size, batches: replay.batches() });
         return location;
       } catch (error) {
