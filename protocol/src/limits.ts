@@ -40,7 +40,7 @@ export const ABANDONED_UPLOAD_DAYS = 7;
 /** An account with this many unfinished uploads cannot start another. */
 export const MAX_OPEN_UPLOADS = 2000;
 
-/** Records cost no quota, so they are capped instead. A million items take about a quarter of it. */
+/** Records cost no quota, so they are capped instead. A million items take about 3 GiB. */
 export const MAX_ACCOUNT_RECORD_BYTES = 16 * GIB;
 /** For one account or collect link, in one server process. */
 export const MAX_CALLS_PER_MINUTE = 30_000;
