@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { damaged, runs } from '../../../testing/fuzz.ts';
 import { samples } from '../../../testing/media.ts';
 import { contentIdentifierIn } from './apple-maker-note.ts';
 import { sourceOf, watchReads } from './bytes.ts';
@@ -10,24 +11,9 @@ import { mediaFacts } from './facts.ts';
 import { motionClipIn } from './motion-clip.ts';
 import { dateInName } from './name-date.ts';
 import { rawPreview } from './raw-preview.ts';
+import { readFacts } from './read-facts.ts';
 import { factsOf, jpegWith, mp4With, quarters, tiffWith } from './testing/pictures.ts';
 import { wallMs } from './wall-clock.ts';
-
-const SEED = 20240203;
-const RUNS = Number(process.env.KEEPSAKE_FUZZ_RUNS ?? 1);
-const runs = (count: number) => ({ seed: SEED, numRuns: count * RUNS });
-
-/** Cuts the bytes short, and overwrites some with the values that lengths and offsets go wrong on. */
-function damaged(bytes: Uint8Array, within = bytes.length) {
-  const value = fc.oneof(fc.constantFrom(0, 1, 8, 0x7f, 0x80, 0xff), fc.nat(255));
-  const edit = fc.tuple(fc.noBias(fc.nat(within)), value, fc.integer({ min: 1, max: 4 }));
-  const length = fc.oneof(fc.constant(bytes.length), fc.nat(bytes.length));
-  return fc.tuple(fc.array(edit, { maxLength: 24, size: 'max' }), length).map(([edits, end]) => {
-    const copy = new Uint8Array(bytes.subarray(0, end));
-    for (const [at, byte, count] of edits) copy.fill(byte, at, at + count);
-    return copy;
-  });
-}
 
 const jpeg = await jpegWith({
   IFD0: { Make: 'Apple' },
@@ -128,5 +114,30 @@ it('any name gives a day that exists, or none', () => {
       if (local) expect(new Date(wallMs(local)).toISOString()).toBe(`${local}.000Z`);
     }),
     runs(2000),
+  );
+});
+
+// A record that its own schema refuses would be backed up, and then unreadable on every other device.
+it('whatever a device or an import says of a file, its facts can be read back', async () => {
+  const number = fc.oneof(fc.double(), fc.integer({ min: -200, max: 200 }), fc.maxSafeInteger());
+  const offset = fc.oneof(fc.string(), fc.stringMatching(/^[+-]\d\d:\d\d$/));
+  const local = fc.oneof(
+    fc.string(),
+    fc.stringMatching(/^(20\d\d|\d{4})-[01]\d-[0-3]\dT\d\d:\d\d:\d\d$/),
+  );
+  const taken = fc.record({ local, offset }, { requiredKeys: ['local'] });
+  const hints = fc.record(
+    { takenAt: number, lat: number, lng: number, taken },
+    { requiredKeys: [] },
+  );
+  await fc.assert(
+    fc.asyncProperty(hints, number, async (hints, modifiedAt) => {
+      const facts = await readFacts(
+        { ...sourceOf(new Uint8Array(9)), name: 'a.jpg', modifiedAt },
+        hints,
+      );
+      mediaFacts.parse(JSON.parse(JSON.stringify(facts)));
+    }),
+    runs(300),
   );
 });
