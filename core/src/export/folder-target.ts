@@ -1,6 +1,6 @@
 import { KeepsakeError } from '@keepsake/protocol';
 import { hashContent, readPieces, readWhole, type Hashing } from './hashing.ts';
-import { decodeLedger, encodeLedger, entriesOf, type LedgerItem } from './ledger.ts';
+import { decodeLedger, encodeLedger, entriesOf, joinEntries, type LedgerItem } from './ledger.ts';
 import { MANIFEST_STEM, manifestPieces } from './manifest.ts';
 import { fold, numbered, type NamedFile } from './names.ts';
 import { Planner } from './planner.ts';
@@ -57,11 +57,13 @@ export class FolderTarget implements Target {
         files.some(({ name }) => planner.hasFile(name)),
       );
       const merged = new Map([...remaining, ...items].map((item) => [item.id, item]));
-      const next = encodeLedger([...merged.values()]);
+      const all = [...merged.values()];
+      const next = encodeLedger(all);
       const bytes = new TextEncoder().encode(next);
       if (next !== text) await this.folder.replace(`${LEDGERS}/${ledgerName}`, [bytes]);
       this.keptBytes += bytes.length;
-      if (this.keptBytes <= KEPT_LEDGER_BYTES) this.kept.set(ledgerName, bytes);
+      if (this.keptBytes > KEPT_LEDGER_BYTES) return;
+      this.kept.set(ledgerName, new TextEncoder().encode(joinEntries(all)));
     };
     return { planner, pathOf, settle };
   }
@@ -113,7 +115,7 @@ export class FolderTarget implements Target {
 
   private async *entryGroups(names: string[]): AsyncGenerator<Uint8Array> {
     for (const name of names) {
-      yield entriesOf(this.kept.get(name) ?? (await readWhole(this.folder, `${LEDGERS}/${name}`)));
+      yield this.kept.get(name) ?? entriesOf(await readWhole(this.folder, `${LEDGERS}/${name}`));
     }
   }
 

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { ENTRY_SEPARATOR } from './manifest.ts';
 import { isPlainName } from './names.ts';
 
-const NEWLINE = 10;
 const name = z.string().refine(isPlainName);
 
 const placedItem = z.object({
@@ -22,8 +21,7 @@ export type LedgerItem = z.output<typeof placedItem> & { entry: string };
  */
 export function encodeLedger(items: LedgerItem[]): string {
   const placed = items.map(({ id, stem, files }) => ({ id, stem, files }));
-  const entries = items.map(({ entry }) => entry).join(ENTRY_SEPARATOR);
-  return `${JSON.stringify({ version: 1, items: placed })}\n${entries}\n\n`;
+  return `${JSON.stringify({ version: 1, items: placed })}\n${joinEntries(items)}\n\n`;
 }
 
 /** A ledger that is missing or broken is empty: the files are then recognised by their content. */
@@ -34,14 +32,20 @@ export function decodeLedger(text: string): LedgerItem[] {
     const { items } = header.parse(JSON.parse(text.slice(0, headerEnd)));
     const entries = text.slice(headerEnd + 1, -2).split(ENTRY_SEPARATOR);
     if (entries.length !== items.length) return [];
+    // Entries go into the manifest as they are, so one broken line would spoil all of it.
+    for (const entry of entries) JSON.parse(entry);
     return items.map((item, index) => ({ ...item, entry: entries[index]! }));
   } catch {
     return [];
   }
 }
 
-/** A ledger's part of the manifest. */
+/** These items' part of the manifest. */
+export function joinEntries(items: LedgerItem[]): string {
+  return items.map(({ entry }) => entry).join(ENTRY_SEPARATOR);
+}
+
+/** A stored ledger's part of the manifest, which is nothing if the ledger is broken. */
 export function entriesOf(ledger: Uint8Array): Uint8Array {
-  const isWhole = ledger.at(-1) === NEWLINE && ledger.at(-2) === NEWLINE;
-  return ledger.subarray(ledger.indexOf(NEWLINE) + 1, isWhole ? -2 : 0);
+  return new TextEncoder().encode(joinEntries(decodeLedger(new TextDecoder().decode(ledger))));
 }

@@ -1,3 +1,4 @@
+import type { ExportedComment } from '../comments/store.ts';
 import type { Item } from '../library/api.ts';
 import { describeItem } from '../library/describe.ts';
 import type { StoredItem } from '../library/stored-item.ts';
@@ -27,6 +28,7 @@ export interface ManifestItem extends Pick<
 > {
   /** Where the file lay, below the folder that was backed up. */
   folder: string | null;
+  comments: ExportedComment[];
   files: ManifestFile[];
 }
 
@@ -36,9 +38,12 @@ export interface Manifest {
   items: ManifestItem[];
 }
 
+/** What the library knows of an item beyond its own records. */
+export type Surroundings = Pick<ManifestItem, 'albums' | 'comments'>;
+
 export function manifestEntry(
   item: StoredItem,
-  albums: string[],
+  { albums, comments }: Surroundings,
   files: (NamedFile & { path: string | null })[],
 ): string {
   const about = describeItem(item, albums);
@@ -56,6 +61,7 @@ export function manifestEntry(
     hidden: about.hidden,
     albums,
     folder: item.record.folder ?? null,
+    comments,
     files: files.map(({ path, role, file: { record } }) => ({
       path,
       name: record.name,

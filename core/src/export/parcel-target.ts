@@ -1,7 +1,7 @@
 import { partsOf, type StoredItem } from '../library/stored-item.ts';
 import type { Clock } from '../ports/device.ts';
-import type { LedgerItem } from './ledger.ts';
-import { ENTRY_SEPARATOR, MANIFEST_STEM, manifestPieces } from './manifest.ts';
+import { joinEntries, type LedgerItem } from './ledger.ts';
+import { MANIFEST_STEM, manifestPieces } from './manifest.ts';
 import type { NamedFile } from './names.ts';
 import { Planner } from './planner.ts';
 import type { Handover, OutgoingFile, Parcel } from './port.ts';
@@ -55,8 +55,7 @@ export class ParcelTarget implements Target {
       planner: new Planner({ onDisk: [], ledger: [], hashOf: async () => null, recheck: false }),
       pathOf: (name) => (asTree ? `${directory}/${name}` : name),
       settle: async (items: LedgerItem[]) => {
-        const entries = items.map(({ entry }) => entry).join(ENTRY_SEPARATOR);
-        if (asTree) this.entryGroups[group] = new TextEncoder().encode(entries);
+        if (asTree) this.entryGroups[group] = new TextEncoder().encode(joinEntries(items));
       },
     };
   }

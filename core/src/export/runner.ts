@@ -5,7 +5,7 @@ import { partsOf, placeOf, type StoredFile, type StoredItem } from '../library/s
 import type { Capacity } from '../ports/device.ts';
 import type { FileReader } from '../transfer/file-reader.ts';
 import type { LedgerItem } from './ledger.ts';
-import { manifestEntry } from './manifest.ts';
+import { manifestEntry, type Surroundings } from './manifest.ts';
 import { layOut } from './names.ts';
 import type { Patience } from './patience.ts';
 import type { PlannedFile } from './planner.ts';
@@ -28,7 +28,7 @@ const ONE_FILE: ErrorCode[] = [
 ];
 
 export interface RunnerParts {
-  library: Pick<Library, 'store' | 'albums'>;
+  library: Pick<Library, 'store' | 'albums' | 'comments'>;
   reader: Pick<FileReader, 'stream'>;
   capacity: Capacity;
   target: Target;
@@ -86,9 +86,10 @@ export class Runner {
     const { library, tally, withHidden, signal } = this.parts;
     for (let offset = 0; offset < ids.length; offset += PAGE_ITEMS) {
       const page = ids.slice(offset, offset + PAGE_ITEMS);
-      const [items, albums] = await Promise.all([
+      const [items, albums, comments] = await Promise.all([
         library.store.items(page),
         library.albums.ofItems(page),
+        library.comments.exported(page),
       ]);
       const wanted = items.filter(({ record }) => {
         const place = placeOf(record);
@@ -98,7 +99,8 @@ export class Runner {
       for (const item of wanted) {
         if (signal.aborted) return;
         const names = albums.get(item.id)?.map(({ name }) => name) ?? [];
-        started.push((await this.startItem(directory, item, names)).done);
+        const around = { albums: names, comments: comments.get(item.id) ?? [] };
+        started.push((await this.startItem(directory, item, around)).done);
       }
     }
   }
@@ -107,7 +109,7 @@ export class Runner {
   private async startItem(
     { planner, pathOf }: TargetDirectory,
     item: StoredItem,
-    albums: string[],
+    around: Surroundings,
   ): Promise<{ done: Promise<LedgerItem> }> {
     const { target, tally, capacity, signal } = this.parts;
     const layout = layOut(item);
@@ -140,7 +142,7 @@ export class Runner {
         id: item.id,
         stem,
         files: files.map(({ file, name, stamp }) => ({ id: file.id, name, stamp })),
-        entry: manifestEntry(item, albums, listed),
+        entry: manifestEntry(item, around, listed),
       };
     });
     return { done };

@@ -1,13 +1,6 @@
 import { rm } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
-import {
-  KeepsakeError,
-  codeOf,
-  type BackupReport,
-  type BackupRequest,
-  type Client,
-} from '@keepsake/core';
+import { KeepsakeError, type BackupReport, type BackupRequest, type Client } from '@keepsake/core';
 import type { ImportReport, ImportSummary } from '@keepsake/core/desktop-import';
 import type { SourceAsset } from '@keepsake/core/ports/source';
 import { assetOf, readableOrigin } from './assets.ts';
@@ -19,8 +12,6 @@ import { IMPORT_PREFIX, type ImportSource } from './source.ts';
 import { Spool, digestOf } from './spool.ts';
 import { missingParts } from './takeout-names.ts';
 import { tarBatches, tarEntries } from './tar-batches.ts';
-
-const LOCKED_WAIT_MS = 1000;
 
 export interface ImportTools {
   client: Pick<Client, 'backup' | 'library'>;
@@ -57,18 +48,6 @@ function sum(a: BackupReport, b: BackupReport): BackupReport {
   };
 }
 
-/** The app may lock itself between two batches of a long import. */
-async function onceUnlocked<T>(call: () => Promise<T>, signal: AbortSignal): Promise<T> {
-  for (;;) {
-    try {
-      return await call();
-    } catch (error) {
-      if (codeOf(error) !== 'locked' || signal.aborted) throw error;
-      await sleep(LOCKED_WAIT_MS);
-    }
-  }
-}
-
 /** Hands items to the backup engine as one folder, whose id is the same in a later run. */
 async function backUp(
   { client, source, signal }: ImportTools,
@@ -87,7 +66,7 @@ async function backUp(
   if (cancelsQueue) signal.addEventListener('abort', cancel);
   try {
     const request = { folders: [folder], videos: true, includeDeleted, patienceMs };
-    return await onceUnlocked(() => client.backup.backUp(request), signal);
+    return await client.backup.backUp(request);
   } finally {
     signal.removeEventListener('abort', cancel);
     withdraw();

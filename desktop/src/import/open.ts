@@ -11,7 +11,7 @@ import { errnoOf } from '../host/errno.ts';
 import { systemPath } from '../host/source/places.ts';
 import type { DiskFile, ZipMember } from './entries.ts';
 import { fillFile } from './spool.ts';
-import { readExactly, unzipInPieces, unzipWhole } from './unzip.ts';
+import { readExactly, releaseMember, unzipInPieces, unzipWhole } from './unzip.ts';
 
 /** A larger member is checked in pieces, and if it is compressed, unpacked to a temporary file. */
 const IN_MEMORY_BYTES = 32 * 1024 * 1024;
@@ -54,6 +54,7 @@ export async function openImported(
   const parts = asset.locator as Part[];
   const opened: [FileHandle, DiskFile][] = [];
   const copies: string[] = [];
+  const unpacked: Buffer[] = [];
   const closed = Promise.withResolvers<void>();
 
   async function openFile(file: DiskFile): Promise<FileHandle> {
@@ -69,6 +70,7 @@ export async function openImported(
     const archive = await openFile(origin.archive);
     if (size <= IN_MEMORY_BYTES) {
       const whole = await unzipWhole(archive, origin, size);
+      unpacked.push(whole);
       return async (offset, length) => {
         const bytes = allocate(length);
         bytes.set(whole.subarray(offset, offset + length));
@@ -86,6 +88,7 @@ export async function openImported(
   }
 
   async function close(): Promise<void> {
+    unpacked.splice(0).forEach(releaseMember);
     closed.resolve();
     await Promise.allSettled(opened.map(([handle]) => handle.close()));
     await Promise.allSettled(copies.map((place) => rm(place, { force: true })));

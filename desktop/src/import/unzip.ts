@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { allocate } from '../host/buffers.ts';
+import { allocate, release } from '../host/buffers.ts';
 import type { ZipMember } from './entries.ts';
 
 const LOCAL_HEADER_BYTES = 30;
@@ -29,6 +29,11 @@ export async function readExactly(
     done += bytesRead;
   }
   return bytes;
+}
+
+/** Frees what `unzipWhole` gave. A small member may share its buffer, and is left to the collector. */
+export function releaseMember(bytes: Buffer): void {
+  if (bytes.length >= INLINE_BYTES) release(new Uint8Array(bytes.buffer));
 }
 
 function headerLength(start: Buffer): number {
@@ -58,6 +63,7 @@ export async function unzipWhole(
   if (member.deflated) {
     const limits = { maxOutputLength: size + 1, chunkSize: Math.max(size + 1, 64) };
     bytes = size < INLINE_BYTES ? zlib.inflateRawSync(bytes, limits) : await inflate(bytes, limits);
+    release(start);
   }
   check(member, size, { size: bytes.length, crc: zlib.crc32(bytes) });
   return bytes;
