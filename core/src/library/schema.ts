@@ -54,6 +54,8 @@ export const librarySchema: Schema = {
       `CREATE INDEX items_by_partner ON items (partner_id) WHERE partner_id IS NOT NULL`,
       `CREATE INDEX received_items ON items (id) WHERE owned = 0`,
       `CREATE INDEX items_by_time ON items (place, taken_local, id, owned)`,
+      // Counts the gallery's days without sorting.
+      `CREATE INDEX items_by_day ON items (place, substr(taken_local, 1, 10), favourite) WHERE owned = 1`,
       `CREATE INDEX favourites_by_time ON items (place, taken_local, id, owned) WHERE favourite = 1`,
       `CREATE INDEX items_by_live_id ON items (live_id) WHERE live_id IS NOT NULL`,
       `CREATE INDEX items_by_stem ON items (stem)`,

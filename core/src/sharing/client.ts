@@ -68,7 +68,8 @@ export function sharingClient(
       const isThere = (album: Collection): boolean =>
         !!memberAt(album, email) || invitedTo(album).some((other) => other.email === email);
       // Only if it must, since a sync takes time and could complete the very invitation.
-      if (!isThere(albums.existing(albumId))) await library.sync();
+      const known = collections.get(albumId);
+      if (!known || !isThere(known)) await library.sync();
       if (!isThere(albums.existing(albumId))) throw new KeepsakeError('not_found');
       await albums.change(albumId, (newest) => withoutPerson(sodium, newest, email));
     },

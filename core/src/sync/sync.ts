@@ -6,8 +6,9 @@ import { settleShares } from '../sharing/settle.ts';
 import { tolerating } from '../sharing/tolerate.ts';
 import { readState, stateWrite } from '../store/state.ts';
 import { openAlbumEntries } from './album-entries.ts';
+import { backfillLibrary } from './backfill.ts';
 import { changePages } from './changes.ts';
-import { openLibraryEntries } from './entries.ts';
+import { openLibraryEntries, type EntryOpener } from './entries.ts';
 import { claimOf, syncRecords } from './records.ts';
 import { isBehind, knownEntryCount, resendWhatServerLacks } from './restored-server.ts';
 
@@ -20,6 +21,10 @@ interface Cursor {
   backfill_before: number | null;
 }
 
+function openerOf({ host, keys }: AccountScope, { collections }: Library): EntryOpener {
+  return { sodium: host.crypto.sodium, keys, collections };
+}
+
 async function apply(
   scope: AccountScope,
   library: Library,
@@ -27,11 +32,7 @@ async function apply(
   entries: Entry[],
   cursor: Write[],
 ): Promise<void> {
-  const opener = {
-    sodium: scope.host.crypto.sodium,
-    keys: scope.keys,
-    collections: library.collections,
-  };
+  const opener = openerOf(scope, library);
   if (collectionId === scope.keys.libraryId) {
     const { news, purged, writes } = openLibraryEntries(opener, entries);
     await library.store.save(news, purged, [...writes, ...cursor]);
@@ -50,6 +51,7 @@ async function pull(
   changedAt: number,
 ): Promise<void> {
   const collectionId = cursor.id;
+  const isLibrary = collectionId === scope.keys.libraryId;
   const isNew = cursor.synced_to === 0 && changedAt > 0;
   const since = isNew ? changedAt : cursor.synced_to;
   const before = isNew ? changedAt + 1 : cursor.backfill_before;
@@ -61,8 +63,15 @@ async function pull(
   ];
 
   if (before !== null) {
-    for await (const page of changePages(scope.api, { collectionId, since: 0, before })) {
-      await apply(scope, library, collectionId, page, moveTo(since, page.at(-1)!.changedAt));
+    const pages = changePages(scope.api, { collectionId, since: 0, before });
+    if (isLibrary) {
+      await backfillLibrary(openerOf(scope, library), library.store, pages, (at) =>
+        moveTo(since, at),
+      );
+      library.changed();
+    } else {
+      for await (const page of pages)
+        await apply(scope, library, collectionId, page, moveTo(since, page.at(-1)!.changedAt));
     }
     await scope.db.write(moveTo(since, null));
   } else if (changedAt <= since) {
@@ -72,7 +81,6 @@ async function pull(
   let reached = since;
   for await (const listed of changePages(scope.api, { collectionId, since })) {
     // An album's later entries may need a key or an author that only a later record has.
-    const isLibrary = collectionId === scope.keys.libraryId;
     const page = isLibrary ? listed : listed.filter((entry) => entry.changedAt <= changedAt);
     if (page.length === 0) break;
     reached = page.at(-1)!.changedAt;

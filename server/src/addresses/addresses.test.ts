@@ -63,8 +63,9 @@ test('naming an unconfirmed account in a record gives it nothing', async () => {
   const { url } = (await serverWithMail()).rig.server;
   const [owner, other] = [await RawDevice.signUp(url), await RawDevice.signUp(url)];
   const keys = { sealingKey: noise(32), signingKey: noise(32), key: noise(80) };
-  await owner.putCollection({
-    members: [{ id: other.accountId, role: 'viewer', link: true, ...keys }],
-  });
+  for (const link of [false, true])
+    await owner.putCollection({
+      members: [{ id: other.accountId, role: 'viewer', link, ...keys }],
+    });
   expect((await other.call(syncState, {})).collections).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 // Who may reach what is decided here alone. What a caller may not reach looks as if it did not
 // exist. Rows are found by id and checked afterwards, so that no query walks an owner's index.
-// A reader is an account, or a link that is a member.
+// A reader is an account's id, or what `linkReader` gives.
 import { KeepsakeError } from '@keepsake/protocol';
 import { byId, forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
@@ -12,6 +12,11 @@ export interface CollectionFacts extends Pick<
 > {
   /** The reader's. */
   role: 'owner' | 'collaborator' | 'viewer';
+}
+
+/** Clients choose the ids of links and of accounts, so a link must never be known by its id alone. */
+export function linkReader(link: { id: string; collectionId: string }): string {
+  return `link/${link.collectionId}/${link.id}`;
 }
 
 /** A hidden or trashed item is for its owner alone. */

@@ -2,6 +2,7 @@ import { KeepsakeError, type CollectionRecord, type Roster } from '@keepsake/pro
 import { confirmedAmong } from '../addresses/confirmed.ts';
 import { forIds, insertAll } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
+import { linkReader } from '../library/access.ts';
 import type { Settings } from '../settings.ts';
 import type { MemberRow } from './schema.ts';
 
@@ -33,7 +34,11 @@ async function memberRows(
   );
   const confirmed = await confirmedAmong(tx, settings, ids);
   return members.map(({ id, role, link }) => {
-    const canReceive = accounts.some((account) => account.id === id) ? confirmed.has(id) : link;
+    if (link) {
+      const member_id = linkReader({ id, collectionId: collection_id });
+      return { collection_id, member_id, role: 'viewer', state: 'active' };
+    }
+    const canReceive = confirmed.has(id) && accounts.some((account) => account.id === id);
     const opening = type === 'partner' ? 'offered' : 'active';
     const state = before.find((row) => row.member_id === id)?.state;
     return { collection_id, member_id: id, role, state: state ?? (canReceive ? opening : 'left') };

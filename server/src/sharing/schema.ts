@@ -4,7 +4,7 @@ import type { Migrations } from '../database/migrate.ts';
 /** Follows the owner's signed record, but for `state`. */
 export interface MemberRow {
   collection_id: string;
-  /** An account or a link. */
+  /** An account's id, or what `linkReader` gives. */
   member_id: string;
   role: 'viewer' | 'collaborator';
   /** Only an active member has access. `offered` is a partner who has yet to accept. */

@@ -1,0 +1,37 @@
+import type { Thread } from '@keepsake/core/comments/api';
+import type { Person, SharingOverview } from '@keepsake/core/sharing/api';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getClient } from '../../state/engine';
+
+export function useSharing(): UseQueryResult<SharingOverview> {
+  return useQuery({
+    queryKey: ['library', 'sharing'],
+    queryFn: () => getClient().sharing.overview(),
+  });
+}
+
+export function usePeople(albumId: string): UseQueryResult<Person[]> {
+  return useQuery({
+    queryKey: ['library', 'people', albumId],
+    queryFn: () => getClient().sharing.people(albumId),
+  });
+}
+
+export function useThreads(itemId: string): UseQueryResult<Thread[]> {
+  return useQuery({
+    queryKey: ['library', 'comments', itemId],
+    queryFn: () => getClient().comments.threads(itemId),
+  });
+}
+
+/** For a page on which the user expects other people's news. Offline, it shows what was last seen. */
+export function useSyncOnOpen(): void {
+  useEffect(
+    () =>
+      void getClient()
+        .library.sync()
+        .catch(() => undefined),
+    [],
+  );
+}

@@ -1,0 +1,75 @@
+import { isInVault } from '@keepsake/core/lock/vault-views';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsRow } from '../../components';
+import { Invitations } from '../../components/sharing/Invitations';
+import { ShareButton } from '../../components/sharing/ShareSheet';
+import { i18n } from '../../i18n';
+import { askForAlbum } from '../../lib/albums/filing';
+import { useSharing } from '../../lib/sharing/reads';
+import type { Area } from '../../navigation/types';
+import CommentsScreen from './CommentsScreen';
+import PartnerScreen from './PartnerScreen';
+import ShareItemsScreen from './ShareItemsScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    Partner: undefined;
+    ShareItems: undefined;
+    /** `albumId` chooses the thread that shows first. */
+    Comments: { itemId: string; albumId?: string; vault?: 'yes' };
+  }
+}
+
+function PartnerRow(): ReactElement {
+  const { t } = useTranslation('sharing');
+  const navigation = useNavigation();
+  const { partner, invitations = [] } = useSharing().data ?? {};
+  const isInvited = invitations.some(({ canAccept }) => canAccept);
+  return (
+    <SettingsRow
+      icon="heart-circle-outline"
+      title={t('partner.title')}
+      description={isInvited ? t('partner.rowWaiting') : (partner?.email ?? t('partner.row'))}
+      problem={partner?.status === 'keys_changed' ? t('partner.rowChanged') : undefined}
+      onPress={() => navigation.navigate('Partner')}
+    />
+  );
+}
+
+export const sharingArea: Area = {
+  screens: [
+    { name: 'Partner', component: PartnerScreen, path: 'settings/partner' },
+    { name: 'ShareItems', component: ShareItemsScreen, path: 'share-as-album' },
+    {
+      name: 'Comments',
+      component: CommentsScreen,
+      path: 'comments/:itemId',
+      // It opens over the viewer, which is a modal screen itself.
+      options: { presentation: 'fullScreenModal' },
+    },
+  ],
+  settingsRows: { library: [PartnerRow] },
+  selectionActions: [
+    {
+      icon: 'people-outline',
+      label: () => i18n.t('sharing:selection.action'),
+      ownOnly: true,
+      offered: ({ view, item }) => !item && !isInVault(view),
+      run: (ids, { navigation }) => askForAlbum(ids, () => navigation.navigate('ShareItems')),
+    },
+    {
+      icon: 'chatbubble-outline',
+      label: () => i18n.t('sharing:comments.title'),
+      offered: ({ item }) => item !== undefined,
+      async run([itemId], { view, album, navigation }) {
+        const vault = isInVault(view) ? 'yes' : undefined;
+        navigation.navigate('Comments', { itemId: itemId!, albumId: album?.id, vault });
+      },
+    },
+  ],
+  albumButtons: [ShareButton],
+  withholds: (right, { role }) => right !== 'manage' && role === 'viewer',
+  ReceivedNotice: Invitations,
+};
