@@ -1,7 +1,8 @@
-import { existsSync, statSync, symlinkSync } from 'node:fs';
+import { mkdirSync, statSync, symlinkSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
-import { MODEL_FILES, MODEL_NAMES } from '@keepsake/protocol/models';
+import { MODEL_FILES, MODEL_NAMES, type ModelName } from '@keepsake/protocol/models';
+import { modelFolder } from '@keepsake/server/models/folder';
 
 /** Real weights, outside the checkout. `node testing/fetch-models.ts` puts them there. */
 export const modelsDir =
@@ -13,8 +14,9 @@ export const hasModels = MODEL_NAMES.every(
     statSync(join(modelsDir, name), { throwIfNoEntry: false })?.size === MODEL_FILES[name].bytes,
 );
 
-/** Gives the server with this data folder all the models. */
-export function serveModels(dataDir: string): void {
-  if (!existsSync(join(dataDir, 'models')))
-    symlinkSync(modelsDir, join(dataDir, 'models'), 'junction');
+/** Puts models into the model folder of the server with this data folder. */
+export function serveModels(dataDir: string, names: ModelName[] = MODEL_NAMES): void {
+  const folder = modelFolder(dataDir);
+  mkdirSync(folder, { recursive: true });
+  for (const name of names) symlinkSync(join(modelsDir, name), join(folder, name));
 }

@@ -25,7 +25,7 @@ export class FaceStore {
     const rows = await this.scope.db.all<Row>(
       `SELECT item_id || '-' || position AS id, item_id AS itemId, cluster_id AS clusterId,
         x, y, width, height, place = 'gallery' AS inGallery
-      FROM faces JOIN items ON items.id = item_id ORDER BY taken_local DESC, item_id, position`,
+      FROM faces JOIN items ON items.id = item_id ORDER BY taken_local DESC, item_id DESC, position`,
     );
     return rows.map(({ id, itemId, clusterId, inGallery, ...box }) => ({
       ...{ id, itemId, clusterId, box },

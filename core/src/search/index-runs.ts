@@ -28,7 +28,6 @@ export class IndexRuns {
   private readonly parts: RunParts;
   private readonly drain = coalesce(() => this.run());
   private phase: IndexPhase = { name: 'idle' };
-  private counts = { indexed: 0, total: 0 };
   private isEnabled = false;
   /** The user asked just now and saw the size, so the download need not wait for Wi-Fi. */
   private isAsked = false;
@@ -48,9 +47,7 @@ export class IndexRuns {
   async status(): Promise<SearchStatus> {
     const { packs } = this;
     if (!this.isEnabled) return { phase: { name: 'off' }, packs, indexed: 0, total: 0 };
-    const counts =
-      this.phase.name === 'indexing' ? this.counts : await this.parts.indexer.count(packs);
-    return { phase: this.phase, packs, ...counts };
+    return { phase: this.phase, packs, ...(await this.parts.indexer.count(packs)) };
   }
 
   async request(): Promise<void> {
@@ -140,12 +137,8 @@ export class IndexRuns {
       }
       throwIfCancelled(scope.signal);
       if (!this.isEnabled || !(await scope.host.models.mayIndex())) return;
-      if (this.phase.name !== 'indexing' || this.counts.indexed >= this.counts.total) {
-        this.counts = await indexer.count(this.packs);
-      }
       this.enter({ name: 'indexing' });
       await indexer.index(item, this.packs);
-      this.counts.indexed++;
     }
   }
 }

@@ -21,6 +21,7 @@ import { searchSchema } from './schema.ts';
 import { commonPlaces, commonThings } from './suggestions.ts';
 
 const CHANGE_EVENT_MS = 1000;
+const TIDY_AFTER_MS = 30_000;
 
 export interface SearchServices extends Pick<
   PreviewServices,
@@ -94,7 +95,9 @@ export async function openSearch(services: SearchServices): Promise<Search> {
 
   const stops = [events.on('library', () => (isStale = true))];
   if (automatic) {
-    if (runs.packs.length > 0) await dropOrphans(db);
+    // Faces of photos that are deleted for ever must go even if nobody searches again.
+    if (runs.packs.length > 0)
+      stops.push(host.clock.after(TIDY_AFTER_MS, () => void catchUp().catch(() => undefined)));
     stops.push(
       events.on('library', runs.wake),
       events.on('library', changed),

@@ -1,5 +1,6 @@
 import { MODEL_FILES } from '@keepsake/protocol/models';
-import { SIGNED_LEVELS, sample, uprightRegion, type Pixels } from '../models/pixels.ts';
+import { SIGNED_LEVELS, type Pixels } from '../models/pixels.ts';
+import { squeeze } from '../models/resize.ts';
 import type { RunModel } from '../models/runner.ts';
 
 const PICTURE_SIDE = MODEL_FILES['siglip-pictures.tflite'].input[1]!;
@@ -21,8 +22,7 @@ function unit(vector: Float32Array): Float32Array {
 }
 
 export async function embedPicture(run: RunModel, pixels: Pixels): Promise<Float32Array> {
-  const whole = uprightRegion([0, 0], pixels.width, pixels.height);
-  const input = sample(pixels, whole, PICTURE_SIDE, SIGNED_LEVELS);
+  const input = squeeze(pixels, PICTURE_SIDE, SIGNED_LEVELS);
   return unit((await run('siglip-pictures.tflite', input))[0]!);
 }
 

@@ -52,7 +52,7 @@ export function IndexProgress(): ReactElement | null {
     case 'held_up':
       return (
         <Notice title={t('status.heldUp')} message={errorText(new KeepsakeError(phase.error))}>
-          <Button kind="secondary" label={t('common:tryAgain')} onPress={startIndexing} />
+          <Button kind="link" label={t('common:tryAgain')} onPress={startIndexing} />
         </Notice>
       );
     default:

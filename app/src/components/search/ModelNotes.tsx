@@ -22,16 +22,17 @@ export function ModelOffer({
   if (phase.name === 'off') {
     const message = t('offer.message', { size: formatBytes(ALL_MODEL_BYTES) });
     return (
-      <Notice icon="sparkles-outline" title={t('offer.title')} message={message}>
+      <>
+        <Notice icon="sparkles-outline" title={t('offer.title')} message={message} />
         <Button label={t('offer.action')} onPress={startIndexing} />
-      </Notice>
+      </>
     );
   }
   const missing = PACKS.find((pack) => !packs.includes(pack));
   if (phase.name !== 'idle' || !missing) return null;
   return (
     <Notice message={t(`status.missing.${missing}`)}>
-      <Button kind="secondary" label={t('common:tryAgain')} onPress={startIndexing} />
+      <Button kind="link" label={t('common:tryAgain')} onPress={startIndexing} />
     </Notice>
   );
 }
