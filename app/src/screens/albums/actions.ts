@@ -33,8 +33,9 @@ export const albumActions: AreaAction[] = [
   {
     icon: 'remove-circle-outline',
     label: () => t('remove.action'),
-    offered: ({ may }) => may('remove'),
-    async run(ids, { album }) {
+    offered: ({ may, album, item }) =>
+      may('remove') && (album?.access !== 'received' || item?.owned !== false),
+    async run(ids: string[], { album }: ActionScene): Promise<void> {
       const { albums, library } = getClient();
       // The owner of an album may take anything out of it, and a member only what they added.
       const removed = album!.access === 'received' ? await library.own(ids) : ids;
@@ -68,7 +69,7 @@ export const albumActions: AreaAction[] = [
     label: () => t('hide.action'),
     ownOnly: true,
     offered: ({ view }) => view.name !== 'hidden',
-    async run(ids) {
+    async run(ids: string[]): Promise<void> {
       await getClient().library.setHidden(ids, true);
       toast(t('hide.done', { count: ids.length }));
     },
@@ -77,7 +78,7 @@ export const albumActions: AreaAction[] = [
     icon: 'eye-outline',
     label: () => t('unhide.action'),
     offered: ({ view }) => view.name === 'hidden',
-    async run(ids) {
+    async run(ids: string[]): Promise<void> {
       await getClient().library.setHidden(ids, false);
       toast(t('unhide.done', { count: ids.length }));
     },

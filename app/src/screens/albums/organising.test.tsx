@@ -28,7 +28,8 @@ const picture = (background: string) =>
     .toBuffer();
 const button = (name: string | RegExp) => screen.findByRole('button', { name });
 const press = async (name: string | RegExp) => fireEvent.press(await button(name));
-const openTab = async (name: string) => fireEvent.press(await screen.findByRole('tab', { name }));
+const openTab = async (name: string) =>
+  fireEvent.press(await screen.findByRole('tab', { name: new RegExp(name) }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const gone = (name: string) =>

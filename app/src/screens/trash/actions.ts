@@ -25,7 +25,7 @@ export const trashActions: AreaAction[] = [
     icon: 'arrow-undo-outline',
     label: () => t('trash.restore'),
     inTrash: true,
-    async run(ids) {
+    async run(ids: string[]): Promise<void> {
       await getClient().library.restore(ids);
       toast(t('trash.restored', { count: ids.length }));
     },
