@@ -7,6 +7,7 @@ import type { SqlValue, Write } from '@keepsake/core/ports/database';
 import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
 import { expose } from '../rpc';
+import { gatherWrites } from './gathered-writes';
 
 /** Null keeps the database in memory. */
 export type DatabasePlace = { directory: string; keyHex: string } | null;
@@ -19,12 +20,19 @@ const PRAGMAS = [
   'page_size = 8192',
   'journal_mode = WAL',
   'synchronous = NORMAL',
-  'wal_autocheckpoint = 4000',
-  'journal_size_limit = 33554432',
-  'cache_size = -65536',
+  'wal_autocheckpoint = 8000',
+  // The indexes of 100,000 items fit, which spares a first sync from encrypting them over and over.
+  'cache_size = -131072',
   'foreign_keys = ON',
 ];
 
+/** Opening reads the whole log, and a closing tab gives no chance to empty it. */
+const EMPTY_LOG_AFTER_MS = 2000;
+
+const loading = loadModule({ locateFile: () => wasmUrl });
+const encoder = new TextEncoder();
+let module: Awaited<typeof loading>;
+let emptying: ReturnType<typeof setTimeout> | undefined;
 let sqlite: SQLiteAPI;
 let db: number;
 let files: { close(): Promise<void> } | undefined;
@@ -58,10 +66,29 @@ async function prepared(sql: string): Promise<number> {
   throw new Error('The statement is empty');
 }
 
+/** The library's own way makes a buffer for each text, which is a sixth of a large sync's time. */
+function bindText(statement: number, position: number, text: string): void {
+  const room = text.length * 3 + 1;
+  const at: number = module._sqlite3_malloc(room);
+  if (at === 0) throw new KeepsakeError('out_of_memory');
+  const { written } = encoder.encodeInto(text, module.HEAPU8.subarray(at, at + room));
+  const status = module._sqlite3_bind_text(
+    statement,
+    position,
+    at,
+    written,
+    module._getSqliteFree(),
+  );
+  if (status !== SQLite.SQLITE_OK) throw new SQLite.SQLiteError('sqlite3_bind_text', status);
+}
+
 async function run(sql: string, values: SqlValue[], onRow?: (statement: number) => void) {
   const statement = statements.get(sql) ?? (await prepared(sql));
   try {
-    values.forEach((value, index) => sqlite.bind(statement, index + 1, value));
+    values.forEach((value, index) => {
+      if (typeof value === 'string') bindText(statement, index + 1, value);
+      else sqlite.bind(statement, index + 1, value);
+    });
     while ((await sqlite.step(statement)) === SQLite.SQLITE_ROW) onRow?.(statement);
   } finally {
     // After a failed step, this only repeats that step's error.
@@ -70,13 +97,21 @@ async function run(sql: string, values: SqlValue[], onRow?: (statement: number) 
   }
 }
 
+function emptyLogWhenIdle(): void {
+  clearTimeout(emptying);
+  const empty = inTurn(() => run('PRAGMA wal_checkpoint(TRUNCATE)', []));
+  // If it fails, the log simply stays.
+  emptying = setTimeout(() => void empty().catch(() => undefined), EMPTY_LOG_AFTER_MS);
+}
+
 const database = {
   open: inTurn(async (place: DatabasePlace) => {
-    const module = await loadModule({ locateFile: () => wasmUrl });
+    module = await loading;
     sqlite = SQLite.Factory(module);
     if (place) {
       const vfs = await AccessHandlePoolVFS.create(place.directory, module);
       files = vfs;
+      gatherWrites(vfs);
       sqlite.vfs_register(vfs, true);
       module.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [place.directory, 1]);
     }
@@ -85,6 +120,7 @@ const database = {
     if (place)
       await sqlite.exec(db, `PRAGMA cipher = chacha20; PRAGMA key = 'raw:${place.keyHex}'`);
     for (const pragma of PRAGMAS) await sqlite.exec(db, `PRAGMA ${pragma}`);
+    emptyLogWhenIdle();
   }),
 
   all: inTurn(async (sql: string, values: SqlValue[]) => {
@@ -104,6 +140,7 @@ const database = {
     try {
       for (const { sql, rows } of writes) for (const values of rows) await run(sql, values);
       await run('COMMIT', []);
+      emptyLogWhenIdle();
     } catch (error) {
       if (!sqlite.get_autocommit(db)) await run('ROLLBACK', []);
       throw error;
@@ -111,6 +148,7 @@ const database = {
   }),
 
   close: inTurn(async () => {
+    clearTimeout(emptying);
     try {
       statements.clear();
       if (db) await sqlite.close(db);
