@@ -8,13 +8,9 @@ import {
 import type { PasswordCost, RunJob, RunResult } from '@keepsake/core/crypto/port';
 import lib from 'libsodium-wrappers-sumo';
 import { expose, transfer } from '../rpc';
-import { loadSodium, sha256 } from './sodium';
+import { loadTools } from './sodium';
 
-const tools: Promise<ChunkTools> = loadSodium().then((sodium) => ({
-  sodium,
-  sha256,
-  allocate: (length) => new Uint8Array(length),
-}));
+const tools = loadTools();
 
 function moved<Result extends RunResult | null>(result: Result): Result {
   return result && transfer(result, [result.bytes.buffer]);
@@ -31,7 +27,7 @@ async function consuming<Result extends RunResult | null>(
 }
 
 const tasks = {
-  digest: async (bytes: Uint8Array) => moved(await digestChunks(sha256, bytes)),
+  digest: async (bytes: Uint8Array) => moved(await digestChunks((await tools).sha256, bytes)),
   seal: (job: RunJob) => consuming(job, sealChunks),
   open: (job: RunJob) => consuming(job, openChunks),
   async stretch(password: Uint8Array, salt: Uint8Array, cost: PasswordCost) {

@@ -1,9 +1,12 @@
+import { openChunks } from '@keepsake/core/crypto/chunks';
 import type { CryptoPort, RunJob } from '@keepsake/core/crypto/port';
 import { WorkerLink, transfer } from '../rpc';
 import type { CryptoTasks } from './crypto.worker';
-import { loadSodium, sha256 } from './sodium';
+import { loadTools } from './sodium';
 
 const MAX_WORKERS = 4;
+/** A thumbnail opens in less time than a trip to a worker takes, let alone starting one. */
+const OPEN_HERE_BYTES = 128 * 1024;
 
 /** Bytes that can move to a worker. Sending a view would copy the whole buffer behind it. */
 function movable(bytes: Uint8Array): Uint8Array {
@@ -17,6 +20,7 @@ function movedJob(job: RunJob): RunJob {
 
 /** libsodium in WebAssembly, with file content on workers that start as the work demands. */
 export async function createCrypto(): Promise<CryptoPort> {
+  const tools = await loadTools();
   const most = Math.min(MAX_WORKERS, Math.max(2, navigator.hardwareConcurrency - 1));
   let pool: WorkerLink<CryptoTasks>[] = [];
 
@@ -27,8 +31,8 @@ export async function createCrypto(): Promise<CryptoPort> {
   }
 
   return {
-    sodium: await loadSodium(),
-    sha256,
+    sodium: tools.sodium,
+    sha256: tools.sha256,
     async stretchPassword(password, salt, cost) {
       // WebAssembly memory never shrinks, so Argon2id's 256 MiB go with a worker of their own.
       const worker = new WorkerLink<CryptoTasks>('crypto');
@@ -43,6 +47,9 @@ export async function createCrypto(): Promise<CryptoPort> {
       return leastBusy().call((tasks) => tasks.digest(transfer(bytes, [bytes.buffer])));
     },
     sealRun: (job) => leastBusy().call((tasks) => tasks.seal(movedJob(job))),
-    openRun: (job) => leastBusy().call((tasks) => tasks.open(movedJob(job))),
+    openRun: (job) =>
+      job.bytes.length <= OPEN_HERE_BYTES
+        ? openChunks(tools, job)
+        : leastBusy().call((tasks) => tasks.open(movedJob(job))),
   };
 }

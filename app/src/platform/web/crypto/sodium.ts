@@ -1,11 +1,13 @@
+import type { ChunkTools } from '@keepsake/core/crypto/chunks';
 import type { Sha256, Sodium } from '@keepsake/core/crypto/port';
 import lib from 'libsodium-wrappers-sumo';
+import { directCalls } from './direct';
 
 const KEY_BYTES = 32;
 /** The most that `getRandomValues` gives at once. */
 const RANDOM_BYTES = 65_536;
 
-export const sha256: Sha256 = async (bytes) =>
+const sha256: Sha256 = async (bytes) =>
   new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>));
 
 /** The wrappers throw where libsodium returns a refusal. */
@@ -31,19 +33,9 @@ const sodium: Sodium = {
     }
     return bytes;
   },
-  encrypt(out, plain, context, nonce, key) {
-    out.set(lib.crypto_aead_xchacha20poly1305_ietf_encrypt(plain, context, null, nonce, key));
-  },
-  decrypt(out, cipher, context, nonce, key) {
-    const plain = orNull(() =>
-      lib.crypto_aead_xchacha20poly1305_ietf_decrypt(null, cipher, context, nonce, key),
-    );
-    if (plain) out.set(plain);
-    return plain !== null;
-  },
+  ...directCalls,
   deriveKey: (key, subkeyId, context) =>
     lib.crypto_kdf_derive_from_key(KEY_BYTES, subkeyId, context, key),
-  hash: (text, key) => lib.crypto_generichash(KEY_BYTES, text, key ?? null),
   sealingKeyPair: (seed) => lib.crypto_box_seed_keypair(seed),
   sealTo: (plain, publicKey) => lib.crypto_box_seal(plain, publicKey),
   openSealed: (sealed, pair) =>
@@ -58,7 +50,7 @@ const sodium: Sodium = {
     (Uint8Array as NativeBase64).fromBase64?.(text, BASE64URL) ?? lib.from_base64(text),
 };
 
-export async function loadSodium(): Promise<Sodium> {
+export async function loadTools(): Promise<ChunkTools> {
   await lib.ready;
-  return sodium;
+  return { sodium, sha256, allocate: (length) => new Uint8Array(length) };
 }
