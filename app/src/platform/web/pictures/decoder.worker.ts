@@ -20,6 +20,8 @@ type Read = (offset: number, length: number) => Promise<Uint8Array>;
 /** The name of an iPhone's colour profile, in the UTF-16 that the profile uses. */
 const DISPLAY_P3 = [...'Display P3'].join('\0');
 const PROFILE_WITHIN_BYTES = 64 * 1024;
+/** Enough for a thumbnail, even after rounding down to an eighth. */
+const REDUCED_SIDE = 1400;
 const TIFF_TAG = { width: 256, height: 257, compression: 259, orientation: 274 };
 /** None, the two kinds of fax, LZW, JPEG, Deflate and PackBits. */
 const TIFF_COMPRESSIONS = [1, 3, 4, 5, 7, 8, 32773];
@@ -64,6 +66,22 @@ async function stillPicture(bytes: Uint8Array, mime: string): Promise<Picture> {
     if (mime === 'image/tiff') return tiffPicture(bytes);
     if (!isHeic(mime)) throw error;
     return heicPicture(bytes);
+  }
+}
+
+/**
+ * Chromium can decode a JPEG at some eighths of its size, in a quarter of the time. It reads the
+ * wanted size as a number of pixels and keeps the shape, which other browsers do not promise.
+ */
+async function reducedJpeg(bytes: Uint8Array): Promise<Picture | null> {
+  if (!('userAgentData' in navigator) || !('rotation' in VideoFrame.prototype)) return null;
+  const size = { desiredWidth: REDUCED_SIDE, desiredHeight: REDUCED_SIDE };
+  const jpeg = new ImageDecoder({ data: bytes as BufferSource, type: 'image/jpeg', ...size });
+  try {
+    const { image } = await jpeg.decode();
+    return await createImageBitmap(image).finally(() => image.close());
+  } finally {
+    jpeg.close();
   }
 }
 
@@ -115,8 +133,10 @@ async function thumbnailOf(picture: Picture): Promise<Thumbnail> {
 }
 
 const decoder = {
-  stillThumbnail: async (bytes: Uint8Array, mime: string) =>
-    thumbnailOf(await stillPicture(bytes, mime)),
+  async stillThumbnail(bytes: Uint8Array, mime: string): Promise<Thumbnail> {
+    const reduced = mime === 'image/jpeg' ? await reducedJpeg(bytes).catch(() => null) : null;
+    return thumbnailOf(reduced ?? (await stillPicture(bytes, mime)));
+  },
   videoThumbnail: async (size: number, read: Read) => thumbnailOf(await firstFrame(size, read)),
   async convert(bytes: Uint8Array, mime: string): Promise<Blob> {
     const [jpeg] = await render(await stillPicture(bytes, mime), CONVERTED);
