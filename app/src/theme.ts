@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
-import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './palette';
 import { usePreferences } from './state/preferences';
 
@@ -34,10 +35,15 @@ const palettes: Record<Scheme, Colors> = { light: lightColors, dark: darkColors 
 /** Holds everything inside to one scheme, as the viewer is held to dark. */
 export const ForcedScheme = createContext<Scheme | null>(null);
 
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+/** One listener for the whole app. In a browser, `useColorScheme` tests a media query at each render. */
+const useSystemScheme = create(systemScheme);
+Appearance.addChangeListener(() => useSystemScheme.setState(systemScheme(), true));
+
 export function useScheme(): Scheme {
   const forced = useContext(ForcedScheme);
   const chosen = usePreferences((preferences) => preferences.appearance);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemScheme();
   return forced ?? (chosen === 'system' ? system : chosen);
 }
 

@@ -1,14 +1,14 @@
 import type { Tile } from '@keepsake/core';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatClock } from '../../lib/format';
 import { useThumbnail } from '../../lib/library/reads';
 import { overPicture, radius, space, themed } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Blur } from './Blur';
+import { Picture } from './Picture';
 
 const typeIcons = {
   image: 'image-outline',
@@ -37,14 +37,31 @@ interface Props {
   daysLeft?: number;
 }
 
+function Marks({ tile, roomy, daysLeft }: Props): ReactElement {
+  const { t } = useTranslation('albums');
+  const styles = useStyles();
+  const length = roomy && tile.durationSeconds ? formatClock(tile.durationSeconds) : undefined;
+  return (
+    <View style={styles.marks}>
+      {daysLeft !== undefined && (
+        <Mark icon="time-outline" text={t('trash.daysLeft', { count: daysLeft })} />
+      )}
+      {tile.waiting && <Mark icon="cloud-upload-outline" />}
+      {tile.favourite && <Mark icon="heart" />}
+      {tile.type === 'live' && <Mark icon={typeIcons.live} />}
+      {tile.type === 'video' && <Mark icon="play" text={length} />}
+    </View>
+  );
+}
+
 /** What a square shows: its blur, then its thumbnail, or else its file's name. */
 export function TileFace({ tile, roomy, daysLeft }: Props): ReactElement {
-  const { t } = useTranslation('albums');
   const styles = useStyles();
   const found = useThumbnail(tile);
   const [broken, setBroken] = useState<string | null>(null);
   const uri = found === broken ? null : found;
-  const length = roomy && tile.durationSeconds ? formatClock(tile.durationSeconds) : undefined;
+  const isMarked =
+    daysLeft !== undefined || tile.waiting || tile.favourite || tile.type !== 'image';
 
   return (
     <>
@@ -66,27 +83,8 @@ export function TileFace({ tile, roomy, daysLeft }: Props): ReactElement {
           )}
         </View>
       )}
-      {!!uri && (
-        <Image
-          source={uri}
-          accessibilityLabel=""
-          recyclingKey={tile.id}
-          // A decrypted picture must not reach the disk.
-          cachePolicy="memory"
-          draggable={false}
-          onError={() => setBroken(uri)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <View style={styles.marks}>
-        {daysLeft !== undefined && (
-          <Mark icon="time-outline" text={t('trash.daysLeft', { count: daysLeft })} />
-        )}
-        {tile.waiting && <Mark icon="cloud-upload-outline" />}
-        {tile.favourite && <Mark icon="heart" />}
-        {tile.type === 'live' && <Mark icon={typeIcons.live} />}
-        {tile.type === 'video' && <Mark icon="play" text={length} />}
-      </View>
+      {!!uri && <Picture itemId={tile.id} uri={uri} onError={() => setBroken(uri)} />}
+      {isMarked && <Marks tile={tile} roomy={roomy} daysLeft={daysLeft} />}
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type { DayCount, LibrarySummary, Tile, TileWindow, View } from '@keepsake/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getClient } from '../../state/engine';
+import { LRUCache } from 'lru-cache';
+import { useEffect, useState } from 'react';
+import { getClient, useLock } from '../../state/engine';
 import type { Run } from './grid-layout';
 
 const ROWS_PER_READ = 12;
@@ -8,6 +10,8 @@ const IDS_PER_READ = 500;
 /** A tile that is scrolled past sooner than this costs no download. */
 const THUMBNAIL_DELAY_MS = 30;
 const THUMBNAIL_RETRY_MS = 5000;
+/** Old URLs are revoked. This is just long enough for a tile that moves along its row. */
+const THUMBNAIL_KEPT_MS = 1000;
 
 export function useSummary(): UseQueryResult<LibrarySummary> {
   return useQuery({
@@ -67,23 +71,42 @@ export function useDayIds(
   }).data;
 }
 
+const shownUrls = new LRUCache<string, string>({ max: 1000 });
+
+/** Not a query: one for each tile would take a quarter of the time that scrolling has. */
 export function useThumbnail({
   id,
   previewId,
   localUri,
   waiting,
 }: Pick<Tile, 'id' | 'previewId' | 'localUri' | 'waiting'>): string | null {
-  const { data } = useQuery({
-    queryKey: ['thumbnail', id, previewId],
-    queryFn: async ({ signal }) => {
-      await new Promise((resume) => setTimeout(resume, THUMBNAIL_DELAY_MS));
-      return signal.aborted ? null : getClient().media.thumbnailUrl(id);
-    },
-    // Asking for a preview that is not made yet moves it to the head of the queue.
-    enabled: !waiting,
-    // Old URLs are revoked. This is just long enough for a tile that moves along its row.
-    gcTime: 1000,
-    refetchInterval: ({ state }) => state.status === 'error' && THUMBNAIL_RETRY_MS,
-  });
-  return data ?? localUri;
+  const key = `${id} ${previewId}`;
+  const [found, setFound] = useState<{ key: string; url: string | null }>();
+  // Locking the app or shutting the vault ends every URL.
+  const access = useLock(({ locked, vaultOpen }) => `${locked} ${vaultOpen}`);
+
+  useEffect(() => {
+    if (waiting) return;
+    let isWanted = true;
+    let url = shownUrls.get(key) ?? null;
+    let timer = setTimeout(ask, url ? 0 : THUMBNAIL_DELAY_MS);
+    async function ask(): Promise<void> {
+      try {
+        // Asking for a preview that is not made yet moves it to the head of the queue.
+        url = await getClient().media.thumbnailUrl(id);
+        if (!isWanted) return;
+        shownUrls.set(key, url ?? undefined);
+        setFound({ key, url });
+      } catch {
+        if (isWanted) timer = setTimeout(ask, THUMBNAIL_RETRY_MS);
+      }
+    }
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+      if (url) shownUrls.set(key, url, { ttl: THUMBNAIL_KEPT_MS });
+    };
+  }, [id, key, waiting, access]);
+
+  return (found?.key === key ? found.url : shownUrls.get(key)) ?? localUri;
 }
