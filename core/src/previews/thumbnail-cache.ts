@@ -57,7 +57,10 @@ export class ThumbnailCache {
 
   /** Forgets the thumbnails of items that were deleted for ever, or are no longer shared. */
   async dropOrphans(): Promise<void> {
-    await this.remove(`SELECT id FROM thumbnail_uses EXCEPT SELECT preview_id FROM items`, []);
+    const orphans = await this.db.all<{ id: string }>(
+      `SELECT id FROM thumbnail_uses WHERE NOT EXISTS (SELECT 1 FROM files WHERE files.id = thumbnail_uses.id)`,
+    );
+    if (orphans.length > 0) await this.forget(orphans.map(({ id }) => id));
   }
 
   forget(ids: string[]): Promise<void> {
