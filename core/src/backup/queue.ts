@@ -161,8 +161,9 @@ export class Queue {
   }
 
   requeueDamaged(): Promise<boolean> {
+    // CROSS keeps SQLite from scanning every file.
     return this
-      .requeue(`item_id IN (SELECT damaged_files.item_id FROM damaged_files JOIN files USING (item_id, id)
+      .requeue(`item_id IN (SELECT damaged_files.item_id FROM damaged_files CROSS JOIN files USING (item_id, id)
       WHERE role != 'preview') AND state = 'uploaded'`);
   }
 
