@@ -5,7 +5,7 @@ import { auditAccounts, auditExport, auditStorage, auditWholeExport, onClient } 
 import { Dice } from './dice.ts';
 import { Photos, stemOf } from './photos.ts';
 import { startProxy } from './proxy.ts';
-import { Saboteur, type Fault } from './saboteur.ts';
+import { FAULTS, Saboteur, type Fault } from './saboteur.ts';
 import type { Stage } from './stage.ts';
 
 const EMAIL = 'owner@example.com';
@@ -129,8 +129,8 @@ class User {
 }
 
 /**
- * Uses the product under at least this many faults, and throws at the first broken promise. The seed
- * fixes the photos and the order of faults. Where each one lands also depends on the machine.
+ * Uses the product under at least this many faults, of every kind, and throws at the first broken
+ * promise. The seed fixes the photos and the dice. Where a fault lands also depends on the machine.
  */
 export async function runCampaign(stage: Stage, options: CampaignOptions): Promise<Outcome> {
   const user = new User(stage, options.seed);
@@ -142,7 +142,8 @@ export async function runCampaign(stage: Stage, options: CampaignOptions): Promi
   try {
     const account = ['--server', proxy.url, '--email', EMAIL];
     await stage.json(['signup', ...account]);
-    while (outcome.faults.length < options.faults) {
+    const hasLanded = (kind: Fault): boolean => saboteur.landed.includes(kind);
+    while (outcome.faults.length < options.faults || !FAULTS.every(hasLanded)) {
       await user.backUp();
       await user.export();
       await user.trash();
