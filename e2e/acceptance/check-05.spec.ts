@@ -33,6 +33,8 @@ test('check 5: a collaborator adds to a shared album, and loses it when revoked'
   await press(ben, /Add items/);
   await tile(ben, 'Photo bens.jpg').click();
   await press(ben, 'Add to album');
+  await expect(ben.getByRole('button', { name: 'Album options' })).toBeVisible();
+  await expect(tile(ben, 'Photo bens.jpg')).toBeVisible();
 
   await tile(ben, 'Photo a.jpg').click();
   await press(ben, 'Comments');

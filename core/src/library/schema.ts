@@ -55,7 +55,7 @@ export const librarySchema: Schema = {
       `CREATE INDEX received_items ON items (id) WHERE owned = 0`,
       `CREATE INDEX items_by_time ON items (place, taken_local, id, owned)`,
       // Counts the gallery's days without sorting.
-      `CREATE INDEX items_by_day ON items (place, substr(taken_local, 1, 10), favourite) WHERE owned = 1`,
+      `CREATE INDEX items_by_day ON items (place, substr(taken_local, 1, 10), owned, favourite, taken_local)`,
       `CREATE INDEX favourites_by_time ON items (place, taken_local, id, owned) WHERE favourite = 1`,
       `CREATE INDEX items_by_live_id ON items (live_id) WHERE live_id IS NOT NULL`,
       `CREATE INDEX items_by_stem ON items (stem)`,

@@ -74,7 +74,9 @@ export class Thumbnails {
 
   private async cached(file: StoredFile): Promise<Uint8Array | null> {
     const sealed = await this.cache.get(file.id);
-    return sealed && (await this.services.scope.host.crypto.openRun(this.job(file, sealed))).bytes;
+    const opened =
+      sealed && (await this.services.scope.host.crypto.openRun(this.job(file, sealed)));
+    return opened?.bytes ?? null;
   }
 
   private async show(file: StoredFile): Promise<MediaUrl> {

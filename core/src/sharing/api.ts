@@ -7,7 +7,7 @@ declare module '../events.ts' {
   }
 }
 
-export interface Person {
+export interface Participant {
   /** Null for the account itself. */
   email: string | null;
   role: Role | 'owner';
@@ -49,7 +49,7 @@ export interface SafetyCode {
 export interface SharingApi {
   overview(): Promise<SharingOverview>;
   /** The owner first. Links are left out. */
-  people(albumId: string): Promise<Person[]>;
+  people(albumId: string): Promise<Participant[]>;
   /** Also changes a role. Throws `keys_changed`, with the invitation kept and no key sent. */
   invite(albumId: string, email: string, role: Role): Promise<void>;
   revoke(albumId: string, email: string): Promise<void>;

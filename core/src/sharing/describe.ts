@@ -2,11 +2,15 @@ import type { Collection } from '../crypto/collection-record.ts';
 import type { Library } from '../library/library.ts';
 import { viewCount } from '../library/views.ts';
 import type { Database } from '../ports/database.ts';
-import type { Person, SharingOverview } from './api.ts';
+import type { Participant, SharingOverview } from './api.ts';
 import { invitedTo } from './membership.ts';
 
-export function peopleOf({ collections, contacts }: Library, album: Collection): Person[] {
-  const person = (email: string | null, role: Person['role'], state: Person['state']): Person => ({
+export function peopleOf({ collections, contacts }: Library, album: Collection): Participant[] {
+  const person = (
+    email: string | null,
+    role: Participant['role'],
+    state: Participant['state'],
+  ): Participant => ({
     email,
     role,
     state,

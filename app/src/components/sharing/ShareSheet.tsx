@@ -1,5 +1,5 @@
 import type { Album } from '@keepsake/core';
-import type { Person, Role } from '@keepsake/core/sharing/api';
+import type { Participant, Role } from '@keepsake/core/sharing/api';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ function PersonPage({
   onDone,
 }: {
   album: Album;
-  person: Person;
+  person: Participant;
   onDone(): void;
 }): ReactElement {
   const { t } = useTranslation('sharing');

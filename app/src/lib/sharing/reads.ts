@@ -1,5 +1,5 @@
 import type { Thread } from '@keepsake/core/comments/api';
-import type { Person, SharingOverview } from '@keepsake/core/sharing/api';
+import type { Participant, SharingOverview } from '@keepsake/core/sharing/api';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getClient } from '../../state/engine';
@@ -11,9 +11,9 @@ export function useSharing(): UseQueryResult<SharingOverview> {
   });
 }
 
-export function usePeople(albumId: string): UseQueryResult<Person[]> {
+export function usePeople(albumId: string): UseQueryResult<Participant[]> {
   return useQuery({
-    queryKey: ['library', 'people', albumId],
+    queryKey: ['library', 'album-people', albumId],
     queryFn: () => getClient().sharing.people(albumId),
   });
 }

@@ -63,7 +63,7 @@ export const sharingArea: Area = {
       icon: 'chatbubble-outline',
       label: () => i18n.t('sharing:comments.title'),
       offered: ({ item }) => item !== undefined,
-      async run([itemId], { view, album, navigation }) {
+      run: async ([itemId], { view, album, navigation }) => {
         const vault = isInVault(view) ? 'yes' : undefined;
         navigation.navigate('Comments', { itemId: itemId!, albumId: album?.id, vault });
       },

@@ -97,7 +97,8 @@ test('check 5: a collaborator adds to a shared album, and loses it when revoked'
     expect((await ben.comments.threads(bens)).at(-1)).toMatchObject({
       comments: [{ author: ada.email, text: 'Lovely' }],
     });
-    for (const _screen of ['comments', 'viewer', 'album']) await press('Back');
+    // Out of the comments, the viewer and the album.
+    for (let depth = 3; depth > 0; depth--) await press('Back');
 
     await ben.sharing.revoke(oslo, ada.email);
     await ada.library.sync();

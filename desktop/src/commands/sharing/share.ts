@@ -1,5 +1,5 @@
 import type { Client } from '@keepsake/core';
-import type { Person, SharingOverview } from '@keepsake/core/sharing/api';
+import type { Participant, SharingOverview } from '@keepsake/core/sharing/api';
 import type { Command } from 'commander';
 import { CommandError } from '../../cli/failure.ts';
 import { counted, printResult, safe } from '../../cli/output.ts';
@@ -9,7 +9,7 @@ import { withSynced } from './synced.ts';
 
 const ALBUM = ['<album>', 'its name or id'] as const;
 
-const STATES: Record<Person['state'], string> = {
+const STATES: Record<Participant['state'], string> = {
   active: '',
   invited: '  (invited; needs an account with a confirmed address)',
   keys_changed: '  (stopped; see `keepsake share code`)',
