@@ -1,3 +1,4 @@
+import { boundHeap } from './cli/heap.ts';
 import { run } from './cli/program.ts';
 
 // `keepsake list | head` closes the pipe early, which is no failure.
@@ -5,4 +6,5 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') throw error;
 });
 
+boundHeap();
 await run(process.argv.slice(2));

@@ -154,10 +154,13 @@ export class SealedReader<File extends SealedFile> {
     const { header, content } = await this.scope.api.download(this.options.route, { runs });
     if (header.runs.length !== runs.length) throw new KeepsakeError('bad_reply');
     let offset = 0;
-    return header.runs.map(({ state, length }) => {
+    const isShared = runs.length > 1;
+    const replies = header.runs.map(({ state, length }) => {
       if (state !== 'ok') return new KeepsakeError(state);
       offset += length;
-      return content.subarray(offset - length, offset);
+      return content[isShared ? 'slice' : 'subarray'](offset - length, offset);
     });
+    if (isShared) this.scope.host.crypto.free?.(content);
+    return replies;
   }
 }

@@ -5,7 +5,7 @@ import type { Statement } from 'better-sqlite3';
 import { onDisk, openSqlite } from './sqlite.ts';
 
 const MOST_STATEMENTS = 500;
-const CACHE_KIB = 32 * 1024;
+const CACHE_KIB = 16 * 1024;
 /** A checkpoint syncs, and so stops this thread for as long as a disk that is busy with photos takes. */
 const CHECKPOINT_PAGES = 16_000;
 

@@ -19,7 +19,7 @@ import { createTransport, type TransportOptions } from './transport.ts';
 const MIB = 1024 * 1024;
 const CAPACITY: Capacity = {
   runChunks: 16,
-  bytesAtOnce: 64 * MIB,
+  bytesAtOnce: 48 * MIB,
   assetsAtOnce: 384,
   requestsAtOnce: 6,
 };

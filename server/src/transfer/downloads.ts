@@ -43,6 +43,14 @@ async function deliveredTo(
   return byId(uploads.filter((upload) => upload.owner_id === accountId));
 }
 
+/** Left to the collector, the buffers of a fast download would keep it busy half of the time. */
+function free(parts: Buffer[]): void {
+  for (const buffer of new Set(parts.map((part) => part.buffer as ArrayBuffer))) {
+    // Short reads share Node's pool.
+    if (buffer.byteLength > 2 * Buffer.poolSize) buffer.transfer(0);
+  }
+}
+
 export class Downloads {
   private readonly context: StorageContext;
   private readonly waiting = new Allowance(WAITING_BYTES);
@@ -70,12 +78,14 @@ export class Downloads {
 
     const good = found.filter((run) => intact.has(run));
     const release = this.waiting.take(total);
-    if (release) void sent.then(release);
+    const parts = good.flatMap((run) => intact.get(run)!);
+    if (release) void sent.then(() => (release(), free(parts)));
+    else free(parts);
     return {
       header: { runs: states },
       length: states.reduce((sum, run) => sum + run.length, 0),
       // Slow devices must not fill the memory. Past the allowance, each chunk is read again.
-      content: release ? good.flatMap((run) => intact.get(run)!) : this.trickle(good),
+      content: release ? parts : this.trickle(good),
     };
   }
 

@@ -64,7 +64,10 @@ export class Pool {
   }
 
   private start(): Thread {
-    const worker = new Worker(new URL('./crypto-worker.ts', import.meta.url), { execArgv: [] });
+    const worker = new Worker(new URL('./crypto-worker.ts', import.meta.url), {
+      execArgv: [],
+      resourceLimits: { maxYoungGenerationSizeMb: 4 },
+    });
     const thread: Thread = { worker, waiting: new Map(), load: 0, outbox: [] };
     worker.on('message', (answers: Answer[]) => {
       for (const answer of answers) {

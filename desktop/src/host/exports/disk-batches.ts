@@ -16,8 +16,8 @@ export interface Placement {
   partial: string;
   target: string;
   modifiedAt: number;
-  /** The length of its bytes in the batch's buffer. Null if `partial` is already on disk. */
-  length: number | null;
+  /** Null if `partial` is already on disk. */
+  pieces: Uint8Array[] | null;
 }
 
 export type Placed = { stamp: string } | { errno: string };
@@ -61,15 +61,15 @@ function discard(partial: string): void {
 /** Writes a batch of files, waits until all are on disk, and only then names them. */
 export async function place(
   placements: Placement[],
-  content: Uint8Array,
   syncFileSystem: () => Promise<boolean>,
 ): Promise<Placed[]> {
   const errnos = new Map<Placement, string>();
-  const unsynced = placements.filter(({ length }) => length !== null);
-  let offset = 0;
+  const unsynced = placements.filter(({ pieces }) => pieces !== null);
   for (const file of unsynced) {
     try {
-      fs.writeFileSync(file.partial, content.subarray(offset, (offset += file.length!)));
+      const pieces = file.pieces!;
+      fs.writeFileSync(file.partial, pieces.length === 1 ? pieces[0]! : Buffer.concat(pieces));
+      pieces.forEach(release);
       const time = new Date(file.modifiedAt);
       fs.utimesSync(file.partial, time, time);
     } catch (error) {
@@ -78,7 +78,6 @@ export async function place(
       if (syscall !== 'utime') errnos.set(file, errnoOf(error));
     }
   }
-  release(content);
 
   const shared = unsynced.length >= SHARED_SYNC_FILES;
   if (!shared || !(await syncFileSystem())) {

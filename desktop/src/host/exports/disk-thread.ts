@@ -1,18 +1,13 @@
 import { Worker } from 'node:worker_threads';
 import type { FolderEntry } from '@keepsake/core/export/port';
 import { Batcher } from '@keepsake/core/transfer/batcher';
-import { allocate, release } from '../buffers.ts';
+import { copyOf, spansItsBuffer } from '../buffers.ts';
 import type { Placed, Placement } from './disk-batches.ts';
 import { diskError } from './disk-errors.ts';
 import type { DiskRequest } from './disk.worker.ts';
 
 const BATCH_FILES = 1000;
-const BATCH_BYTES = 32 * 1024 * 1024;
-
-export interface NewFile extends Omit<Placement, 'length'> {
-  /** Null if `partial` is already on disk. */
-  pieces: Uint8Array[] | null;
-}
+const BATCH_BYTES = 16 * 1024 * 1024;
 
 function lengthOf(pieces: Uint8Array[] | null): number {
   return pieces?.reduce((sum, piece) => sum + piece.length, 0) ?? 0;
@@ -22,7 +17,7 @@ function lengthOf(pieces: Uint8Array[] | null): number {
 export class DiskThread {
   private readonly worker: Worker;
   private readonly calls = new Map<number, PromiseWithResolvers<unknown>>();
-  private readonly batches = new Batcher<NewFile, Placed>({
+  private readonly batches = new Batcher<Placement, Placed>({
     run: (files) => this.placeBatch(files),
     batchesAtOnce: 3,
     maxJobs: BATCH_FILES,
@@ -35,6 +30,7 @@ export class DiskThread {
   constructor(partials: string) {
     this.worker = new Worker(new URL('./disk.worker.ts', import.meta.url), {
       workerData: partials,
+      resourceLimits: { maxYoungGenerationSizeMb: 4 },
     });
     this.worker.on('message', ({ id, result }: { id: number; result: unknown }) => {
       this.calls.get(id)?.resolve(result);
@@ -54,7 +50,7 @@ export class DiskThread {
   }
 
   /** Resolves with the file's stamp. */
-  async place(file: NewFile): Promise<string> {
+  async place(file: Placement): Promise<string> {
     const placed = await this.batches.add(file, lengthOf(file.pieces));
     if ('errno' in placed) throw diskError(placed.errno);
     return placed.stamp;
@@ -65,22 +61,14 @@ export class DiskThread {
     await this.worker.terminate();
   }
 
-  private placeBatch(files: NewFile[]): Promise<Placed[]> {
-    const pieces = files.flatMap((file) => file.pieces ?? []);
-    const content = allocate(lengthOf(pieces));
-    let offset = 0;
-    for (const piece of pieces) {
-      content.set(piece, offset);
-      offset += piece.length;
-    }
-    const placements = files.map(({ pieces, ...file }) => ({
-      ...file,
-      length: pieces && lengthOf(pieces),
-    }));
-    pieces.forEach(release);
-    return this.call({ kind: 'place', placements, content }, [
-      content.buffer as ArrayBuffer,
-    ]) as Promise<Placed[]>;
+  private placeBatch(files: Placement[]): Promise<Placed[]> {
+    // Posting a view would clone the whole buffer behind it.
+    const own = (piece: Uint8Array): Uint8Array => (spansItsBuffer(piece) ? piece : copyOf(piece));
+    const placements = files.map((file) => ({ ...file, pieces: file.pieces?.map(own) ?? null }));
+    const moved = placements.flatMap(
+      ({ pieces }) => pieces?.map(({ buffer }) => buffer as ArrayBuffer) ?? [],
+    );
+    return this.call({ kind: 'place', placements }, moved) as Promise<Placed[]>;
   }
 
   private call(request: DiskRequest, transfer: ArrayBuffer[] = []): Promise<unknown> {

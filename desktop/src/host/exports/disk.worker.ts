@@ -4,7 +4,7 @@ import { FileSystemSync } from './file-system-sync.ts';
 
 export type DiskRequest =
   | { kind: 'list'; directory: string }
-  | { kind: 'place'; placements: Placement[]; content: Uint8Array }
+  | { kind: 'place'; placements: Placement[] }
   | { kind: 'close' };
 
 const sync = new FileSystemSync(workerData as string);
@@ -14,7 +14,7 @@ function answer(request: DiskRequest): unknown {
     case 'list':
       return list(request.directory);
     case 'place':
-      return place(request.placements, request.content, () => sync.run());
+      return place(request.placements, () => sync.run());
     case 'close':
       return sync.close();
   }
