@@ -11,8 +11,8 @@ import { normalizeServerUrl } from './server-url.ts';
 const entropy = fc.uint8Array({ minLength: 32, maxLength: 32 });
 const separator = fc.constantFrom(' ', '\n', '\r\n', '\t', ', ', ' - ', '\u00a0', '\u3000');
 
-test('a phrase is read the same however it is spaced, cased, numbered or ordered by number', () => {
-  fc.assert(
+test('a phrase is read the same however it is spaced, cased, numbered or ordered by number', async () => {
+  await fc.assert(
     fc.property(entropy, separator, fc.boolean(), fc.nat(23), (bytes, gap, isNumbered, start) => {
       const words = entropyToMnemonic(bytes, wordlist).split(' ');
       const numbered = words.map((word, index) => `${index + 1}. ${word.toUpperCase()}`);
@@ -23,9 +23,9 @@ test('a phrase is read the same however it is spaced, cased, numbered or ordered
   );
 });
 
-test('a mistyped phrase is refused by name, unless its words really spell a key', () => {
+test('a mistyped phrase is refused by name, unless its words really spell a key', async () => {
   const typed = entropy.chain((bytes) => mistyped(entropyToMnemonic(bytes, wordlist)));
-  fc.assert(
+  await fc.assert(
     fc.property(typed, (text) => {
       const read = outcomeOf(() => parsePhrase(text));
       if ('refused' in read) expect(read.refused).toMatch(/^phrase_/);
@@ -35,9 +35,9 @@ test('a mistyped phrase is refused by name, unless its words really spell a key'
   );
 });
 
-test('a code survives any spacing, case and misreading', () => {
+test('a code survives any spacing, case and misreading', async () => {
   const code = fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: 12, maxLength: 12 });
-  fc.assert(
+  await fc.assert(
     fc.property(code, separator, (code, gap) => {
       const typed = [...code.toLowerCase().replaceAll('0', 'o').replaceAll('1', 'l')].join(gap);
       expect([normalizeCode(typed), kindOfCode(typed)]).toEqual([code, 'backup']);
@@ -46,8 +46,8 @@ test('a code survives any spacing, case and misreading', () => {
   );
 });
 
-test('any text becomes a code that a second reading leaves alone', () => {
-  fc.assert(
+test('any text becomes a code that a second reading leaves alone', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (text) => {
       expect(normalizeCode(text)).toMatch(/^[0-9A-Z]*$/);
       expect(normalizeCode(normalizeCode(text))).toBe(normalizeCode(text));
@@ -56,7 +56,7 @@ test('any text becomes a code that a second reading leaves alone', () => {
   );
 });
 
-test('a mistyped server address is refused, or is a bare origin that is https or loopback', () => {
+test('a mistyped server address is refused, or is a bare origin that is https or loopback', async () => {
   const typed = fc
     .constantFrom(
       'photos.example.org',
@@ -65,7 +65,7 @@ test('a mistyped server address is refused, or is a bare origin that is https or
       'http://127.0.0.1',
     )
     .chain(mistyped);
-  fc.assert(
+  await fc.assert(
     fc.property(typed, (text) => {
       const url = outcomeOf(() => normalizeServerUrl(text, false));
       if (typeof url !== 'string') return void expect(url.refused).toMatch(/_server_url$/);
@@ -78,8 +78,8 @@ test('a mistyped server address is refused, or is a bare origin that is https or
   );
 });
 
-test('a mistyped e-mail address is refused, or is safe in a mail header', () => {
-  fc.assert(
+test('a mistyped e-mail address is refused, or is safe in a mail header', async () => {
+  await fc.assert(
     fc.property(mistyped(' Owner+tag@Example.com '), (text) => {
       const email = outcomeOf(() => parseEmail(text));
       if (typeof email === 'string') expect(email).toMatch(/^[a-z0-9_'+.-]+@[a-z0-9.-]+$/);

@@ -12,11 +12,11 @@ function item(id: string, caption: string): LedgerItem {
 const ITEMS = [item('a', 'one,\n\ntwo'), item('b', 'Köln')];
 const LEDGER = new TextEncoder().encode(encodeLedger(ITEMS));
 
-test('a ledger gives back its items, whatever their captions hold', () => {
+test('a ledger gives back its items, whatever their captions hold', async () => {
   const caption = fc.string({
     unit: fc.constantFrom(',', '\n', '"', '\\', '\u2028', '\ud800', 'a'),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(caption), (captions) => {
       const items = captions.map((text, index) => item(`p${index}`, text));
       expect(decodeLedger(encodeLedger(items))).toEqual(items);
@@ -25,9 +25,9 @@ test('a ledger gives back its items, whatever their captions hold', () => {
   );
 });
 
-test('an edited ledger never names a file outside its month', () => {
+test('an edited ledger never names a file outside its month', async () => {
   const [header, ...rest] = encodeLedger(ITEMS).split('\n');
-  fc.assert(
+  await fc.assert(
     fc.property(jsonDamage, (damage) => {
       const items = decodeLedger([JSON.stringify(damage(JSON.parse(header))), ...rest].join('\n'));
       for (const name of items.flatMap(({ stem, files }) => [

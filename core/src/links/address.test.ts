@@ -8,10 +8,10 @@ import { formatLink, parseLink } from './address.ts';
 const serverUrl = 'https://photos.example.org';
 const id = noise('id', 16).toString('hex');
 
-test('any keys survive in a link, also with what a messenger appends', () => {
+test('any keys survive in a link, also with what a messenger appends', async () => {
   const key = fc.uint8Array({ minLength: 32, maxLength: 32 });
   const view = fc.option(fc.record({ seed: key, ownerKey: key }, { noNullPrototype: true }));
-  fc.assert(
+  await fc.assert(
     fc.property(
       key,
       view,
@@ -25,9 +25,9 @@ test('any keys survive in a link, also with what a messenger appends', () => {
   );
 });
 
-test('a mistyped link never gives another key, to which photos would be sealed and lost', () => {
+test('a mistyped link never gives another key, to which photos would be sealed and lost', async () => {
   const keys = { id, uploadKey: new Uint8Array(noise('key', 32)), view: null };
-  fc.assert(
+  await fc.assert(
     fc.property(mistyped(formatLink(sodium, { serverUrl, ...keys })), (text) => {
       const read = outcomeOf(() => parseLink(sodium, text));
       expect(read).toMatchObject('refused' in read ? { refused: 'link_incomplete' } : keys);

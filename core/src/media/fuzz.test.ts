@@ -89,7 +89,7 @@ it('the readers written here never throw', () => {
     );
 });
 
-it('any name gives a day that exists, or none', () => {
+it('any name gives a day that exists, or none', async () => {
   const part = fc.oneof(
     fc.constantFrom(
       '2024',
@@ -108,7 +108,7 @@ it('any name gives a day that exists, or none', () => {
     ),
     fc.string(),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(part, { size: 'medium' }), (parts) => {
       const local = dateInName(parts.join(''))?.local;
       if (local) expect(new Date(wallMs(local)).toISOString()).toBe(`${local}.000Z`);

@@ -46,9 +46,9 @@ async function deceivable() {
   return { rig, device, deceived };
 }
 
-test('a damaged frame is split or refused, and its content is always its own end', () => {
+test('a damaged frame is split or refused, and its content is always its own end', async () => {
   const frame = Buffer.concat([frameHead({ runs: [{ state: 'ok', length: 9 }] }), noise('run', 9)]);
-  fc.assert(
+  await fc.assert(
     fc.property(damaged(frame), (bytes) => {
       const split = outcomeOf(() => splitFrame(bytes));
       if ('refused' in split) return;

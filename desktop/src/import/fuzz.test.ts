@@ -21,8 +21,8 @@ const SIDECAR = {
   favorited: true,
 };
 
-test('one broken item in a manifest costs no other item its date and albums', () => {
-  fc.assert(
+test('one broken item in a manifest costs no other item its date and albums', async () => {
+  await fc.assert(
     fc.property(jsonDamage, (damage) => {
       const note = readNote(
         'keepsake-manifest.json',
@@ -34,8 +34,8 @@ test('one broken item in a manifest costs no other item its date and albums', ()
   );
 });
 
-test('odd values in a Takeout sidecar never lose its title, nor become numbers that JSON lacks', () => {
-  fc.assert(
+test('odd values in a Takeout sidecar never lose its title, nor become numbers that JSON lacks', async () => {
+  await fc.assert(
     fc.property(jsonDamage, (damage) => {
       const json = {
         photoTakenTime: {},
@@ -53,8 +53,8 @@ test('odd values in a Takeout sidecar never lose its title, nor become numbers t
 test.each([
   ['keepsake-manifest.json', manifestOf([itemOf('a')]), 'manifest'],
   ['Photo Details.csv', Buffer.from('imgName,date\r\na.jpg,"Monday, May 1"\r\n'), 'table'],
-])('damaged bytes in %s are read or called broken', (name, bytes, kind) => {
-  fc.assert(
+])('damaged bytes in %s are read or called broken', async (name, bytes, kind) => {
+  await fc.assert(
     fc.property(damaged(bytes), (copy) => {
       expect([kind, 'broken', 'other']).toContain(readNote(name, copy).kind);
     }),

@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { mistyped, runs } from '../../../../testing/fuzz.ts';
 import { parseSize } from './flags.ts';
 
-test('a size is the same in any case, spacing and spelling of its unit', () => {
+test('a size is the same in any case, spacing and spelling of its unit', async () => {
   const ending = fc.constantFrom('', 'b', 'B', 'iB', 'i');
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.nat(8000),
       fc.nat(3),
@@ -22,8 +22,8 @@ test('a size is the same in any case, spacing and spelling of its unit', () => {
   );
 });
 
-test('a mistyped size is refused, or read as its number times its unit', () => {
-  fc.assert(
+test('a mistyped size is refused, or read as its number times its unit', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom('1.5 TB', '500mb', '1024').chain(mistyped), (text) => {
       let size: number;
       try {

@@ -49,7 +49,7 @@ const NAMES: Record<string, string> = {
 /** `10GB`, `1.5 tb` or a number of bytes. */
 export function parseSize(text: string): number {
   const size = /^\d+(\.\d+)?\s*([kmgtp]i?b?|b)?$/i.test(text.trim())
-    ? bytes.parse(text.trim().replace(/([kmgtp])i?b?$/i, '$1b'))
+    ? bytes.parse(text.replace(/\s/g, '').replace(/([kmgtp])i?b?$/i, '$1b'))
     : null;
   if (size === null || !Number.isSafeInteger(size)) {
     throw new InvalidArgumentError('Give a size such as 10GB or 500MB.');
