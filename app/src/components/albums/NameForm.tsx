@@ -6,13 +6,14 @@ import { Button } from '../Button';
 import { TextField } from '../TextField';
 
 interface Props {
+  label?: string;
   name?: string;
   action: string;
   /** The engine checks the name, and its refusal shows under the field. */
   onSubmit(name: string): Promise<unknown>;
 }
 
-export function NameForm({ name = '', action, onSubmit }: Props): ReactElement {
+export function NameForm({ label, name = '', action, onSubmit }: Props): ReactElement {
   const { t } = useTranslation('albums');
   const [typed, setTyped] = useState(name);
   const { submit, busy, error, reset } = useSubmit(() => onSubmit(typed));
@@ -20,7 +21,7 @@ export function NameForm({ name = '', action, onSubmit }: Props): ReactElement {
     <>
       <TextField
         autoFocus
-        label={t('name')}
+        label={label ?? t('name')}
         value={typed}
         error={error ? errorText(error) : null}
         returnKeyType="done"
