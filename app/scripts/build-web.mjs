@@ -8,7 +8,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { ZOD_WITHOUT_EVAL, bundleServiceWorker, bundleWorkers } from './bundle-workers.mjs';
+import { bundleBeforeStart, bundleServiceWorker, bundleWorkers } from './bundle-workers.mjs';
 
 const appDir = path.resolve(import.meta.dirname, '..');
 const { values, positionals } = parseArgs({
@@ -45,9 +45,9 @@ async function finishPage(workersUrl) {
   const file = path.join(staging, 'index.html');
   const html = (await readFile(file, 'utf8'))
     .replace('%WORKERS%', workersUrl)
-    .replace('</head>', '<script src="/before-start.js" defer></script></head>');
+    .replace('</head>', '<script src="/before-start.js"></script></head>');
   await writeFile(file, html);
-  await writeFile(path.join(staging, 'before-start.js'), ZOD_WITHOUT_EVAL);
+  await bundleBeforeStart(staging);
   await rm(path.join(staging, 'metadata.json'), { force: true });
 }
 

@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 const hostDir = path.resolve(import.meta.dirname, '../src/platform/web');
 
 /** Zod otherwise tries `new Function`, which the content security policy refuses and reports. */
-export const ZOD_WITHOUT_EVAL = 'globalThis.__zod_globalConfig??={jitless:true};';
+const ZOD_WITHOUT_EVAL = 'globalThis.__zod_globalConfig??={jitless:true};';
 
 /** LiteRT.js ships classic scripts, which leave their factory in a global. */
 const liteRtAsModules = {
@@ -17,6 +17,12 @@ const liteRtAsModules = {
       contents: `${await readFile(file.path, 'utf8')}\nexport default ModuleFactory;`,
     })),
 };
+
+/**
+ * These start often, or someone waits for them. A shared chunk has whatever any entry uses of a package,
+ * so they would load all of the protocol for the sake of one error class.
+ */
+const ALONE = ['crypto', 'database', 'upload'];
 
 const common = {
   bundle: true,
@@ -38,12 +44,12 @@ export async function bundleWorkers(
   const entries = globSync(only, { cwd: hostDir })
     .map((file) => path.join(hostDir, file))
     .sort();
-  const { outputFiles } = await build({
+  const all = [
+    ...entries.map((file) => ({ in: file, out: path.basename(file).split('.')[0] })),
+    ...Object.entries(pages).map(([out, file]) => ({ in: file, out })),
+  ];
+  const options = {
     ...common,
-    entryPoints: [
-      ...entries.map((file) => ({ in: file, out: path.basename(file).split('.')[0] })),
-      ...Object.entries(pages).map(([out, file]) => ({ in: file, out })),
-    ],
     outdir: outDir,
     format: 'esm',
     splitting: true,
@@ -55,7 +61,10 @@ export async function bundleWorkers(
     banner: { js: ZOD_WITHOUT_EVAL },
     minify,
     write: false,
-  });
+  };
+  const groups = Map.groupBy(all, ({ out }) => (ALONE.includes(out) ? out : 'shared')).values();
+  const builds = await Promise.all(groups.map((entryPoints) => build({ ...options, entryPoints })));
+  const outputFiles = builds.flatMap((result) => result.outputFiles);
   const hash = createHash('sha256');
   for (const file of outputFiles) hash.update(file.contents);
   const url = `/workers/${hash.digest('hex').slice(0, 16)}/`;
@@ -64,6 +73,17 @@ export async function bundleWorkers(
     await writeFile(path.join(outDir, url, path.basename(file.path)), file.contents);
   }
   return url;
+}
+
+/** The script that runs ahead of the page's own bundle. */
+export async function bundleBeforeStart(outDir) {
+  await build({
+    ...common,
+    entryPoints: [path.join(hostDir, 'before-start.ts')],
+    outdir: outDir,
+    banner: { js: ZOD_WITHOUT_EVAL },
+    minify: true,
+  });
 }
 
 /** `precache` lists the files that the app needs offline, as Workbox takes them. */

@@ -7,7 +7,8 @@ import { askForFiles } from './web/page/file-input';
 import { workerEngine } from './web/page/worker-engine';
 import type { PickedFile } from './web/source/picked-files';
 
-const SLICE = 500;
+/** Sending a file to a worker can take most of a millisecond. */
+const SLICE = 20;
 
 /** A folder for `backup.backUp`, and also for `backup.chooseFolder` if `canWatch`. */
 export interface Picked {

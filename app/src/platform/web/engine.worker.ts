@@ -4,6 +4,9 @@ import { openBrowserHost, type BrowserHost, type Change } from './host';
 import type { PageCalls } from './page/page-calls';
 import { expose, type Remote } from './rpc';
 import { PICK_PREFIX, type PickedFile } from './source/picked-files';
+import { startEarly } from './start-worker';
+
+startEarly('database');
 
 let host: BrowserHost;
 let engine: Engine;

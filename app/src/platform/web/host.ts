@@ -4,6 +4,7 @@ import { createCrypto } from './crypto';
 import { deviceName } from './device-name';
 import { createExports } from './exports';
 import type { HostTools } from './host-tools';
+import { createModels } from './models';
 import type { PageCalls } from './page/page-calls';
 import { createPictures } from './pictures';
 import type { Remote } from './rpc';
@@ -74,6 +75,7 @@ export async function openBrowserHost(page: Remote<PageCalls>): Promise<BrowserH
     source: createSource({ picked, directories, askToRead: (handles) => page.askToRead(handles) }),
     pictures: createPictures(tools),
     exports: createExports(tools),
+    models: createModels(() => page.isWatchedOrCharging()),
     conditions: {
       network: () => page.network(),
       watch(onChange) {

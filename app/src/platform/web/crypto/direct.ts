@@ -1,5 +1,6 @@
 import type { Sodium } from '@keepsake/core/crypto/port';
 import lib from 'libsodium-wrappers-sumo';
+import { roomForText, writeText } from '../write-text';
 
 const KEY_BYTES = 32;
 const NONCE_BYTES = 24;
@@ -24,13 +25,12 @@ type Input = Uint8Array | string;
 type Span = { at: number; length: number };
 
 const library = (): Library => (lib as unknown as { libsodium: Library }).libsodium;
-const encoder = new TextEncoder();
 const NO_BYTES = new Uint8Array();
 let scratch: Span = { at: NULL, length: 0 };
 
 /** Each input is followed by room for a tag or a hash, so that a result can take its place. */
 const roomFor = (input: Input): number =>
-  input.length * (typeof input === 'string' ? 3 : 1) + HASH_BYTES;
+  (typeof input === 'string' ? roomForText(input) : input.length) + HASH_BYTES;
 
 /** Copies inputs into the library's memory, where they last until the next call. */
 function place<Inputs extends Input[]>(...inputs: Inputs): { [Index in keyof Inputs]: Span } {
@@ -46,8 +46,7 @@ function place<Inputs extends Input[]>(...inputs: Inputs): { [Index in keyof Inp
   return inputs.map((input): Span => {
     const at = next;
     next += roomFor(input);
-    if (typeof input === 'string')
-      return { at, length: encoder.encodeInto(input, heap.subarray(at, next)).written };
+    if (typeof input === 'string') return { at, length: writeText(heap, at, input) };
     heap.set(input, at);
     return { at, length: input.length };
   }) as { [Index in keyof Inputs]: Span };

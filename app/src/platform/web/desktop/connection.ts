@@ -13,10 +13,6 @@ import { create } from 'zustand';
 
 const TOKEN_NAME = 'keepsake.desktop-token';
 
-/** True in the window of `keepsake desktop`, where the engine runs in that process. */
-export const isDesktopWindow =
-  document.querySelector<HTMLMetaElement>('meta[name=keepsake-host]')?.content === 'desktop';
-
 /** True once the desktop process has gone, or has refused this window. */
 export const useDesktopGone = create<boolean>(() => false);
 

@@ -1,2 +1,3 @@
 export { chooseDesktopFile, chooseDesktopFolder } from './choice';
-export { desktopEngine, isDesktopWindow, useDesktopGone } from './connection';
+export { desktopEngine, useDesktopGone } from './connection';
+export { isDesktopWindow } from './is-window';

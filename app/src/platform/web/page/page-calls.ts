@@ -15,6 +15,7 @@ export interface PageCalls {
   setSetting(name: string, value: string): Promise<void>;
   removeSetting(name: string): Promise<void>;
   network(): NetworkKind;
+  isWatchedOrCharging(): Promise<boolean>;
   askToRead(handles: FileSystemDirectoryHandle[]): Promise<void>;
   download(url: string, name?: string): void;
   serviceInCharge(): Promise<boolean>;
@@ -32,6 +33,13 @@ function network(): NetworkKind {
   return type === 'wifi' || type === 'ethernet' ? 'unmetered' : 'metered';
 }
 
+/** Only Chromium tells of the battery. */
+async function isWatchedOrCharging(): Promise<boolean> {
+  if (document.visibilityState === 'visible') return true;
+  const powered = navigator as { getBattery?(): Promise<{ charging: boolean }> };
+  return (await powered.getBattery?.())?.charging ?? false;
+}
+
 export function createPageCalls(announce: PageCalls['announce']): PageCalls {
   return {
     announce,
@@ -39,6 +47,7 @@ export function createPageCalls(announce: PageCalls['announce']): PageCalls {
     setSetting: (name, value) => AsyncStorage.setItem(SETTING_PREFIX + name, value),
     removeSetting: (name) => AsyncStorage.removeItem(SETTING_PREFIX + name),
     network,
+    isWatchedOrCharging,
     async askToRead(handles) {
       for (const handle of handles) {
         // The browser throws once the click has been used up. The next click asks for the rest.

@@ -29,7 +29,7 @@ async function appPage({ request }: { request: Request }): Promise<Response> {
   if (response && response.status < 500) return response;
   return (await matchPrecache('/index.html')) ?? fresh;
 }
-registerRoute(new NavigationRoute(appPage, { denylist: [/^\/api\//] }));
+registerRoute(new NavigationRoute(appPage, { denylist: [/^\/api\//, /^\/collect\//] }));
 
 // A new release's worker waits until the old one's tabs have closed, since they need its files.
 precache(PRECACHE);

@@ -7,6 +7,7 @@ import type { SqlValue, Write } from '@keepsake/core/ports/database';
 import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
 import { expose } from '../rpc';
+import { roomForText, writeText } from '../write-text';
 import { gatherWrites } from './gathered-writes';
 
 /** Null keeps the database in memory. */
@@ -21,8 +22,7 @@ const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = NORMAL',
   'wal_autocheckpoint = 8000',
-  // The indexes of 100,000 items fit, which spares a first sync from encrypting them over and over.
-  'cache_size = -131072',
+  'cache_size = -65536',
   'foreign_keys = ON',
 ];
 
@@ -30,7 +30,6 @@ const PRAGMAS = [
 const EMPTY_LOG_AFTER_MS = 2000;
 
 const loading = loadModule({ locateFile: () => wasmUrl });
-const encoder = new TextEncoder();
 let module: Awaited<typeof loading>;
 let emptying: ReturnType<typeof setTimeout> | undefined;
 let sqlite: SQLiteAPI;
@@ -68,10 +67,9 @@ async function prepared(sql: string): Promise<number> {
 
 /** The library's own way makes a buffer for each text, which is a sixth of a large sync's time. */
 function bindText(statement: number, position: number, text: string): void {
-  const room = text.length * 3 + 1;
-  const at: number = module._sqlite3_malloc(room);
+  const at: number = module._sqlite3_malloc(roomForText(text) + 1);
   if (at === 0) throw new KeepsakeError('out_of_memory');
-  const { written } = encoder.encodeInto(text, module.HEAPU8.subarray(at, at + room));
+  const written = writeText(module.HEAPU8, at, text);
   const status = module._sqlite3_bind_text(
     statement,
     position,
