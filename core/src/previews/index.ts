@@ -9,6 +9,8 @@ import { Thumbnails } from './thumbnails.ts';
 import { Viewing } from './viewing.ts';
 
 const RETRY_MS = 60_000;
+/** The gallery's first reads go ahead of tidying the cache. */
+const TIDY_AFTER_MS = 10_000;
 
 export interface Previews {
   api: MediaApi;
@@ -65,7 +67,8 @@ export async function openPreviews(services: PreviewServices): Promise<Previews>
   }
 
   await conceal();
-  if (automatic) await thumbnails.cache.dropOrphans();
+  const tidy = (): void => void thumbnails.cache.dropOrphans().catch(() => undefined);
+  const callOffTidying = automatic ? scope.host.clock.after(TIDY_AFTER_MS, tidy) : undefined;
   const stopDraining = automatic ? keepDraining(services, queue) : undefined;
   const stopWatching = scope.events.on(
     'withdrawn',
@@ -87,6 +90,7 @@ export async function openPreviews(services: PreviewServices): Promise<Previews>
     thumbnailBytes: (itemId) => thumbnails.bytes(itemId, services.uploader.rule),
     conceal,
     async close() {
+      callOffTidying?.();
       stopDraining?.();
       stopWatching();
       await queue.close();
