@@ -29,7 +29,8 @@ const MAX_MEGAPIXELS = 2;
 
 /** The same decoder on every host, so that they all index a thumbnail alike. */
 export async function decodeThumbnail(jpeg: Uint8Array): Promise<Pixels> {
-  const { decode } = await import('jpeg-js');
+  // It is CommonJS, and only `default` is there under every bundler.
+  const { decode } = (await import('jpeg-js')).default;
   try {
     return decode(jpeg, {
       useTArray: true,

@@ -63,6 +63,15 @@ export class IndexRuns {
     if (this.isEnabled) this.drainOrRetry().catch(() => undefined);
   };
 
+  /** True if the system has cleared away a model, which is then downloaded again. */
+  async noticeLoss(): Promise<boolean> {
+    const installed = await this.parts.downloads.installedPacks();
+    if (this.packs.every((pack) => installed.includes(pack))) return false;
+    [this.packs, this.hasDownloaded] = [installed, false];
+    this.wake();
+    return true;
+  }
+
   async disable(): Promise<void> {
     await this.parts.scope.db.write([stateWrite(ENABLED, false)]);
     await this.stop();

@@ -21,6 +21,7 @@ import { searchSchema } from './schema.ts';
 import { commonPlaces, commonThings } from './suggestions.ts';
 
 const CHANGE_EVENT_MS = 1000;
+const REFRESH_PEOPLE_MS = 60_000;
 const TIDY_AFTER_MS = 30_000;
 
 export interface SearchServices extends Pick<
@@ -83,10 +84,22 @@ export async function openSearch(services: SearchServices): Promise<Search> {
     }
   });
 
+  async function look<T>(read: () => Promise<T>): Promise<T> {
+    await catchUp();
+    try {
+      return await read();
+    } catch (error) {
+      if (await runs.noticeLoss()) return read();
+      throw error;
+    }
+  }
+
   /** Out of reach, the choices that the device last saw will do. */
   async function refreshPeople(): Promise<void> {
     if (runs.packs.includes('faces')) await people.refresh().catch(() => undefined);
   }
+
+  const refreshSoon = throttle(host.clock, signal, REFRESH_PEOPLE_MS, () => void refreshPeople());
 
   function wake(): void {
     runs.wake();
@@ -108,11 +121,9 @@ export async function openSearch(services: SearchServices): Promise<Search> {
 
   return {
     api: {
-      query: (text) => catchUp().then(() => finder.find(text)),
-      async suggestions() {
-        await catchUp();
-        return { places: await commonPlaces(db), things: await commonThings(finder) };
-      },
+      query: (text) => look(() => finder.find(text)),
+      suggestions: () =>
+        look(async () => ({ places: await commonPlaces(db), things: await commonThings(finder) })),
       status: () => runs.status(),
       async index() {
         isStale = true;
@@ -129,7 +140,13 @@ export async function openSearch(services: SearchServices): Promise<Search> {
       },
       placeName: async (lat, lng) => (await placeAt(lat, lng))?.label ?? null,
     },
-    people: people.api,
+    people: {
+      ...people.api,
+      list() {
+        if (automatic) refreshSoon();
+        return people.api.list();
+      },
+    },
     async close() {
       stops.forEach((stop) => stop());
       await runs.stop();

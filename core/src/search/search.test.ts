@@ -110,6 +110,12 @@ describe.skipIf(!hasMedia || !hasModels)('with real models', () => {
       expect((await client.search.query(query)).ids).toEqual([]);
     await client.library.restore([ids['2.jpg']!]);
     expect(await found(device, 'a puppy')).toEqual(['2.jpg']);
+
+    // A phone may clear its cache at any time.
+    await device.restart();
+    await device.host.models.removeAll();
+    device.setNetwork('none');
+    expect(await found(device, '2.jpg')).toEqual(['2.jpg']);
   });
 
   test('indexing goes newest first, stops in the background, and resumes after a restart', async () => {

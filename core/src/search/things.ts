@@ -12,7 +12,12 @@ export type Tokenise = (text: string) => number[];
 
 export async function loadTokeniser(json: string): Promise<Tokenise> {
   const { Tokenizer } = await import('@huggingface/tokenizers');
-  const tokenizer = new Tokenizer(JSON.parse(json) as object, {});
+  const rules = JSON.parse(json) as { normalizer: { normalizers: { type: string }[] } };
+  // SentencePiece's own table is NFKC but for control characters, and needs a segmenter that Hermes lacks.
+  rules.normalizer.normalizers = rules.normalizer.normalizers.map((step) =>
+    step.type === 'Precompiled' ? { type: 'NFKC' } : step,
+  );
+  const tokenizer = new Tokenizer(rules, {});
   return (text) => tokenizer.encode(text, { add_special_tokens: false }).ids;
 }
 

@@ -75,7 +75,12 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>): Reac
       {faces.data?.length === 0 && <EmptyState icon="person-outline" title={t('person.gone')} />}
       {shown.length > 0 && <FaceGrid entries={shown} draw={draw} />}
       <Sheet visible={naming} title={t('person.name')} onClose={() => setNaming(false)}>
-        <NameForm name={name ?? ''} action={t('person.save')} onSubmit={rename} />
+        <NameForm
+          label={t('person.nameField')}
+          name={name ?? ''}
+          action={t('person.save')}
+          onSubmit={rename}
+        />
       </Sheet>
     </Screen>
   );
