@@ -11,22 +11,30 @@ interface Selection {
 /** Past this, walking the library in order of time beats sorting the album for each window. */
 const LARGE_ALBUM = 3000;
 
-async function selectAlbum(db: Database, albumId: string): Promise<Selection> {
+/** Whether all of a view is read, or only a few of its items. */
+type Extent = 'whole' | 'window';
+
+async function selectAlbum(db: Database, albumId: string, extent: Extent): Promise<Selection> {
   const [beyond] = await db.all(
     'SELECT 1 FROM album_items WHERE collection_id = ? LIMIT 1 OFFSET ?',
     [albumId, LARGE_ALBUM],
   );
+  const members = 'IN (SELECT item_id FROM album_items WHERE collection_id = ?)';
+  // For a whole walk, gathering the album's ids first is twice as fast as asking at each item.
+  const isMember =
+    extent === 'whole'
+      ? `+id ${members}`
+      : 'EXISTS (SELECT 1 FROM album_items WHERE collection_id = ? AND item_id = items.id)';
   const from = beyond
-    ? `items WHERE EXISTS (SELECT 1 FROM album_items WHERE collection_id = ? AND item_id = items.id)
-        AND place = 'gallery'`
-    : `items WHERE id IN (SELECT item_id FROM album_items WHERE collection_id = ?) AND +place = 'gallery'`;
+    ? `items WHERE ${isMember} AND place = 'gallery'`
+    : `items WHERE id ${members} AND +place = 'gallery'`;
   return { from, values: [albumId] };
 }
 
-async function select(db: Database, view: View): Promise<Selection> {
+async function select(db: Database, view: View, extent: Extent = 'whole'): Promise<Selection> {
   switch (view.name) {
     case 'album':
-      return selectAlbum(db, view.albumId);
+      return selectAlbum(db, view.albumId, extent);
     case 'items':
       return {
         from: `items WHERE id ${IN_LIST} AND +place = 'gallery'`,
@@ -66,7 +74,7 @@ export async function viewDays(db: Database, view: View): Promise<DayCount[]> {
 type TileRow = Omit<Tile, 'favourite' | 'waiting'> & { favourite: number; waiting: number };
 
 export async function viewTiles(db: Database, view: View, window: TileWindow): Promise<Tile[]> {
-  const { from, values } = await select(db, view);
+  const { from, values } = await select(db, view, 'window');
   const dayEnd = `${window.day}U`;
   const waiting = `UNION ALL SELECT id, kind, name, taken_local, NULL, NULL, NULL, 0, NULL, 1, local_uri
     FROM waiting_assets WHERE taken_local < ?`;
