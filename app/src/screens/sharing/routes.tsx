@@ -8,7 +8,7 @@ import { ShareButton } from '../../components/sharing/ShareSheet';
 import { i18n } from '../../i18n';
 import { askForAlbum } from '../../lib/albums/filing';
 import { useSharing } from '../../lib/sharing/reads';
-import type { Area } from '../../navigation/types';
+import type { ActionScene, Area } from '../../navigation/types';
 import CommentsScreen from './CommentsScreen';
 import PartnerScreen from './PartnerScreen';
 import ShareItemsScreen from './ShareItemsScreen';
@@ -38,6 +38,14 @@ function PartnerRow(): ReactElement {
   );
 }
 
+async function openComments(
+  [itemId]: string[],
+  { view, album, navigation }: ActionScene,
+): Promise<void> {
+  const vault = isInVault(view) ? 'yes' : undefined;
+  navigation.navigate('Comments', { itemId: itemId!, albumId: album?.id, vault });
+}
+
 export const sharingArea: Area = {
   screens: [
     { name: 'Partner', component: PartnerScreen, path: 'settings/partner' },
@@ -63,10 +71,7 @@ export const sharingArea: Area = {
       icon: 'chatbubble-outline',
       label: () => i18n.t('sharing:comments.title'),
       offered: ({ item }) => item !== undefined,
-      run: async ([itemId], { view, album, navigation }) => {
-        const vault = isInVault(view) ? 'yes' : undefined;
-        navigation.navigate('Comments', { itemId: itemId!, albumId: album?.id, vault });
-      },
+      run: openComments,
     },
   ],
   albumButtons: [ShareButton],
