@@ -1,6 +1,7 @@
 import type { Entry } from '@keepsake/protocol';
 import type { LibraryStore } from '../library/store.ts';
 import type { Write } from '../ports/database.ts';
+import type { Clock } from '../ports/device.ts';
 import { openLibraryEntries, type EntryOpener, type OpenedPage } from './entries.ts';
 
 /**
@@ -8,6 +9,8 @@ import { openLibraryEntries, type EntryOpener, type OpenedPage } from './entries
  * More than this would keep the gallery's reads waiting, and hold too much in a phone's memory.
  */
 const MOST_PAGES_PER_SAVE = 4;
+/** Showing the first page takes a dozen reads in turn, each of which would queue behind a save. */
+const HEAD_START_MS = 1000;
 
 /**
  * Saves the library's older entries, newest first. The first page shows at once. Later ones are
@@ -18,6 +21,7 @@ export async function backfillLibrary(
   store: Pick<LibraryStore, 'save'>,
   pages: AsyncIterable<Entry[]>,
   cursorAt: (changedAt: number) => Write[],
+  clock: Clock,
 ): Promise<void> {
   const opened: OpenedPage[] = [];
   let reached = 0;
@@ -39,6 +43,7 @@ export async function backfillLibrary(
 
   try {
     for await (const page of pages) {
+      if (saves === 1) await new Promise<void>((resume) => clock.after(HEAD_START_MS, resume));
       opened.push(openLibraryEntries(opener, page));
       reached = page.at(-1)!.changedAt;
       if (opened.length >= Math.min(saves, MOST_PAGES_PER_SAVE)) await startSaving();

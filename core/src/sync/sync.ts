@@ -65,8 +65,13 @@ async function pull(
   if (before !== null) {
     const pages = changePages(scope.api, { collectionId, since: 0, before });
     if (isLibrary) {
-      await backfillLibrary(openerOf(scope, library), library.store, pages, (at) =>
-        moveTo(since, at),
+      const cursorAt = (reached: number): Write[] => moveTo(since, reached);
+      await backfillLibrary(
+        openerOf(scope, library),
+        library.store,
+        pages,
+        cursorAt,
+        scope.host.clock,
       );
       library.changed();
     } else {
