@@ -70,12 +70,12 @@ function Tile(props: TileProps): ReactElement {
     <li>
       <button aria-label={t('album.download', { name: item.name })} onClick={start}>
         {thumbnail ? <img alt="" src={thumbnail} /> : <small>{item.name}</small>}
-        {progress !== null ? (
-          <span>{t('album.downloading', { percent: Math.floor(progress * 100) })}</span>
-        ) : (
-          item.type === 'video' && <span>{t('album.video')}</span>
-        )}
       </button>
+      {progress !== null ? (
+        <span>{t('album.downloading', { percent: Math.floor(progress * 100) })}</span>
+      ) : (
+        item.type === 'video' && <span>{t('album.video')}</span>
+      )}
     </li>
   );
 }

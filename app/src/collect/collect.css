@@ -142,6 +142,9 @@ progress {
   grid-template-columns: repeat(auto-fill, minmax(104px, 1fr));
   gap: 2px;
 }
+.grid li {
+  position: relative;
+}
 .grid button {
   position: relative;
   display: block;
@@ -161,6 +164,7 @@ progress {
   object-fit: cover;
 }
 .grid span {
+  pointer-events: none;
   position: absolute;
   right: 4px;
   bottom: 4px;

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as api from '@keepsake/protocol';
+import { connect } from '@keepsake/server/account/testing/person';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { noise, writeFile } from '../../../testing/files.ts';
@@ -182,6 +183,33 @@ test('a link that may view shows the album without hidden, trashed or waiting fi
     runs: withheld.map(({ id }) => ({ fileId: id, first: 0, count: 1 })),
   });
   expect(header.runs.map(({ state }) => state)).toEqual(Array(4).fill('not_found'));
+});
+
+test("a link that takes another account's id reads nothing of that account", async () => {
+  const rig = await startRig();
+  const { owner, link } = await party(rig);
+  const { send } = await guest(owner, link.url);
+  await send(file('adopted.jpg', noise(1)));
+  await owner.client.links.collect();
+  await send(file('waiting.jpg', noise(2)));
+  const { db } = rig.server.context;
+  const stored = await db.selectFrom('files').selectAll().executeTakeFirstOrThrow();
+  const waiting = await db.selectFrom('deliveries').selectAll().executeTakeFirstOrThrow();
+
+  const other = await rig.device({ email: 'other@example.com' });
+  const { token } = JSON.parse((await other.host.secrets.get('session'))!);
+  const collectionId = await other.client.albums.create('Mine');
+  const made = { id: stored.owner_id, collectionId, proof: stored.hash };
+  await connect(rig.server, token).call(api.createLink, {
+    ...made,
+    passwordProof: null,
+    expiresAt: null,
+    canView: true,
+  });
+  const { pass } = await connect(rig.server).call(api.openLink, made);
+  const runs = [stored, waiting].map(({ id }) => ({ fileId: id, first: 0, count: 1 }));
+  const { header } = await connect(rig.server, pass).download(api.readLinkFiles, { runs });
+  expect(header.runs.map(({ state }) => state)).toEqual(['not_found', 'not_found']);
 });
 
 test.each(['disabled', 'expired'])(

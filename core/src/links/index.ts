@@ -18,11 +18,16 @@ export async function openLinks(parts: Parts): Promise<{ api: LinksApi; close():
   const adoption = new Adoption(parts, ledger);
   const announce = (): void => scope.events.emit('links', null);
   let waiting = 0;
+  /** It changes when the server is restored from a copy. */
+  let epoch: string | undefined;
+  let tidiedEpoch: string | undefined;
   let underWay: Promise<unknown> = Promise.resolve();
 
   const round = coalesce(async () => {
+    const seen = epoch;
     // First, so that nothing new is wrapped under a key which an ended link still holds.
     await links.tidy();
+    tidiedEpoch = seen;
     if (waiting > 0) await adoption.run();
   });
 
@@ -33,10 +38,12 @@ export async function openLinks(parts: Parts): Promise<{ api: LinksApi; close():
     return started;
   }
 
-  library.afterSync.add(({ linkUploads }) => {
-    if (linkUploads !== waiting) announce();
-    waiting = linkUploads;
-    if (automatic && !scope.signal.aborted && (waiting > 0 || links.hasAny)) void start();
+  library.afterSync.add((state) => {
+    if (state.linkUploads !== waiting) announce();
+    ({ linkUploads: waiting, epoch } = state);
+    // Most syncs cost no further request.
+    const hasWork = waiting > 0 || links.hasMembers || (links.hasDisabled && epoch !== tidiedEpoch);
+    if (automatic && hasWork && !scope.signal.aborted) void start();
   });
 
   return {

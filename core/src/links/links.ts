@@ -74,15 +74,18 @@ export class Links {
     await this.removeMembers([id]);
   }
 
-  /** Whether anything could need `tidy`. */
-  get hasAny(): boolean {
-    return Object.keys(this.ledger.value).length > 0 || this.memberIds().length > 0;
+  get hasMembers(): boolean {
+    return this.linkMembers().length > 0;
+  }
+
+  get hasDisabled(): boolean {
+    return Object.values(this.ledger.value).some(({ disabledAt }) => disabledAt);
   }
 
   /** Takes ended links out of their albums, and ends again those that a restored server revived. */
   async tidy(): Promise<void> {
     // Read first: a link becomes a member only after the server lists it.
-    const members = this.memberIds();
+    const members = this.linkMembers().map(({ id }) => id);
     const active = (await this.states()).filter((link) => link.active).map(({ id }) => id);
     const now = this.scope.host.clock.now();
     const isOver = (id: string): boolean => {
@@ -112,10 +115,6 @@ export class Links {
       .flatMap((album) =>
         album.members.filter(({ link }) => link).map(({ id }) => ({ albumId: album.id, id })),
       );
-  }
-
-  private memberIds(): string[] {
-    return this.linkMembers().map(({ id }) => id);
   }
 
   private addMember(albumId: string, id: string, seed: Uint8Array): Promise<void> {

@@ -78,6 +78,3 @@ export class LinkAdmission {
     };
   }
 }
-
-export const authenticateLink = (context: Context, pass: string): Promise<LinkHolder | null> =>
-  new LinkAdmission(context).authenticate(pass);

@@ -9,6 +9,7 @@ import {
 import { digest } from '../account/secrets.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/tables.ts';
+import { chargeRows } from '../limits/records.ts';
 import { withAccount } from '../quota/quota.ts';
 import { dropUnfinishedOf } from '../transfer/open-uploads.ts';
 import { activeLinks } from './active.ts';
@@ -37,6 +38,7 @@ export function addLink(
     if ((await activeLinks(tx, clock.now(), 'owner_id', accountId)).length >= MAX_ACTIVE_LINKS) {
       throw new KeepsakeError('limit_reached', { limit: MAX_ACTIVE_LINKS });
     }
+    await chargeRows(tx, accountId, 1);
     await tx
       .insertInto('links')
       .values({

@@ -10,9 +10,10 @@ import {
 } from '@keepsake/protocol';
 import type { Context } from '../context.ts';
 import type { Router } from '../http/router.ts';
+import { linkReader } from '../library/access.ts';
 import { readChanges } from '../library/sync.ts';
 import type { Upkeep } from '../storage/upkeep.ts';
-import { LinkAdmission } from './admission.ts';
+import type { LinkAdmission } from './admission.ts';
 import { readDeliveries, settle } from './deliveries.ts';
 import { addLink, endLink, readLinks } from './links.ts';
 
@@ -20,7 +21,7 @@ import { addLink, endLink, readLinks } from './links.ts';
 export function registerLinkRoutes(
   router: Router,
   context: Context & { upkeep: Pick<Upkeep, 'wake'> },
-  admission = new LinkAdmission(context),
+  admission: LinkAdmission,
 ): void {
   const { db, upkeep } = context;
 
@@ -46,7 +47,10 @@ export function registerLinkRoutes(
   router.addPublic(openLink, async ({ ip, input }) => ({ pass: await admission.admit(ip, input) }));
   router.add(listLinkAlbum, async ({ link, input }) => {
     if (!link.canView) throw new KeepsakeError('forbidden');
-    const page = await readChanges(db, link.id, { ...input, collectionId: link.collectionId });
+    const page = await readChanges(db, linkReader(link), {
+      ...input,
+      collectionId: link.collectionId,
+    });
     // Read second, so that it holds the key of every entry in the page.
     const collection = await db
       .selectFrom('collections')

@@ -11,6 +11,7 @@ import {
 import type { Context } from '../context.ts';
 import type { BodyReader } from '../http/body-reader.ts';
 import type { Router } from '../http/router.ts';
+import { linkReader } from '../library/access.ts';
 import { abandonObject, type StorageContext } from '../storage/objects.ts';
 import type { Upkeep } from '../storage/upkeep.ts';
 import { ObjectWriter } from '../storage/writer.ts';
@@ -65,6 +66,6 @@ export function registerTransferRoutes(
   );
   router.addDownload(readLinkFiles, async ({ link, input }, sent) => {
     if (!link.canView) throw new KeepsakeError('forbidden');
-    return downloads.read(link.id, input.runs, sent);
+    return downloads.read(linkReader(link), input.runs, sent);
   });
 }

@@ -3,6 +3,7 @@ import type { Context } from '../context.ts';
 import { batches, forIds, insertAll } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
 import { recordChange } from '../library/changes.ts';
+import { chargeRecords } from '../limits/records.ts';
 import { requireActiveLink } from '../links/active.ts';
 import { charge, holdUsage, totalPreviews, withAccount } from '../quota/quota.ts';
 import type { Locations } from '../storage/locations.ts';
@@ -71,6 +72,7 @@ export function applyUploads(
     await insertAll(tx, 'pieces', pieces);
     await saveUploads(tx, known, plan);
     await insertAll(tx, 'deliveries', plan.deliveries);
+    await chargeRecords(tx, accountId, [...plan.items, ...plan.files]);
     await insertAll(tx, 'items', plan.items);
     await insertAll(tx, 'files', plan.files);
     for (const repair of plan.repairs) await swapContent(tx, repair);

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Button, Notice, SettingsGroup, Text, confirm, toast, toastError } from '..';
+import { Button, Notice, SettingsGroup, Sheet, Text, confirm, toast, toastError } from '..';
 import { copyText } from '../../lib/account/copy';
 import { useSubmit } from '../../lib/account/use-submit';
 import { getClient } from '../../state/engine';
@@ -52,11 +52,6 @@ function Handover({ link }: { link: CollectLink }): ReactElement {
       <Text mono selectable variant="footnote" tone="secondary">
         {link.url}
       </Text>
-      {showsQr && (
-        <View accessible role="img" aria-label={t('qr')} style={styles.qr}>
-          <QRCode value={link.url} size={220} ecl="L" />
-        </View>
-      )}
       <Button
         kind="secondary"
         icon="copy-outline"
@@ -66,8 +61,8 @@ function Handover({ link }: { link: CollectLink }): ReactElement {
       <Button
         kind="secondary"
         icon="qr-code-outline"
-        label={t(showsQr ? 'hideQr' : 'showQr')}
-        onPress={() => setShowsQr(!showsQr)}
+        label={t('showQr')}
+        onPress={() => setShowsQr(true)}
       />
       <Button
         kind="danger"
@@ -75,6 +70,11 @@ function Handover({ link }: { link: CollectLink }): ReactElement {
         busy={disabling.busy}
         onPress={() => disabling.submit()}
       />
+      <Sheet visible={showsQr} title={t('scan')} onClose={() => setShowsQr(false)}>
+        <View accessible role="img" aria-label={t('qr')} style={styles.qr}>
+          <QRCode value={link.url} size={240} ecl="L" />
+        </View>
+      </Sheet>
     </>
   );
 }

@@ -1,0 +1,26 @@
+import { expect, it } from 'vitest';
+import { file, guest } from '../../../../core/src/links/testing/guest.ts';
+import { noise } from '../../../../testing/files.ts';
+import { startRig } from '../../../../testing/rig.ts';
+import { Computer } from '../../testing/command.ts';
+
+it("makes a link, collects a guest's upload, and disables the link", async () => {
+  const rig = await startRig();
+  const computer = new Computer();
+  await computer.json(['signup', '--server', rig.server.url, '--email', 'a@example.com']);
+  await computer.json(['album', 'create', 'Party']);
+  expect(await computer.run('link', 'create', 'party', '--days', '-1')).toMatchObject({
+    status: 2,
+  });
+  const url = (await computer.run('link', 'create', 'party', '--qr')).stdout.trim();
+
+  const visitor = await rig.device();
+  await (await guest(visitor, url)).send(file('cake.jpg', noise(1)));
+  expect((await computer.run('link', 'list')).stdout).toMatch(
+    /Party: add only, expires .*, 1 upload waiting/,
+  );
+  await computer.json(['link', 'disable', url]);
+  await expect(guest(visitor, url)).rejects.toMatchObject({ code: 'link_inactive' });
+  expect(await computer.json(['link', 'collect'])).toMatchObject({ added: 1, waiting: 0 });
+  expect(await computer.json(['album', 'list'])).toMatchObject([{ count: 1 }]);
+});
