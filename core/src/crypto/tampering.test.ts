@@ -170,10 +170,10 @@ describe('records and wraps', () => {
     expect(() => openFile(sodium, ITEM_ID, listed, library, stranger)).toThrow(DAMAGED);
   });
 
-  it('of an item cannot be changed, replayed, moved or passed off as its tombstone', () => {
+  it('of an item cannot be changed, replayed, moved or passed off as its tombstone', async () => {
     const { revision, record: box } = vectors.item.sealed;
     const item = { id: ITEM_ID, revision };
-    fc.assert(
+    await fc.assert(
       fc.property(harm, (change) => {
         expect(() => openItem(sodium, keys, item, change(box))).toThrow(DAMAGED);
       }),
