@@ -20,10 +20,10 @@ test('check 9: five wrong PINs bring a 30-second lockout', async ({ page }) => {
   await expect(page.getByText(/^Try again in (30|2\d) seconds\.$/)).toBeVisible();
   await expect(field(page, 'PIN')).toBeHidden();
   await expect(page.locator('img')).toHaveCount(0);
-  await expectAccessible(page);
 
   await page.reload();
   await expect(page.getByText('Too many wrong PINs')).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Forgot the PIN?');
   await field(page, 'Account password').fill(PASSWORD);
   await press(page, 'Unlock');
