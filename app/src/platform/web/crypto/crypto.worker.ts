@@ -1,10 +1,5 @@
 import { KeepsakeError } from '@keepsake/core';
-import {
-  digestChunks,
-  openChunks,
-  sealChunks,
-  type ChunkTools,
-} from '@keepsake/core/crypto/chunks';
+import { digestChunks, openChunks, sealChunks } from '@keepsake/core/crypto/chunks';
 import type { PasswordCost, RunJob, RunResult } from '@keepsake/core/crypto/port';
 import lib from 'libsodium-wrappers-sumo';
 import { expose, transfer } from '../rpc';
@@ -16,20 +11,10 @@ function moved<Result extends RunResult | null>(result: Result): Result {
   return result && transfer(result, [result.bytes.buffer]);
 }
 
-/** Frees the job's bytes at once. The collector would let hundreds of megabytes pile up first. */
-async function consuming<Result extends RunResult | null>(
-  job: RunJob,
-  work: (tools: ChunkTools, job: RunJob) => Promise<Result>,
-): Promise<Result> {
-  const result = await work(await tools, job);
-  (job.bytes.buffer as ArrayBuffer).transfer?.(0);
-  return moved(result);
-}
-
 const tasks = {
   digest: async (bytes: Uint8Array) => moved(await digestChunks((await tools).sha256, bytes)),
-  seal: (job: RunJob) => consuming(job, sealChunks),
-  open: (job: RunJob) => consuming(job, openChunks),
+  seal: async (job: RunJob) => moved(await sealChunks(await tools, job)),
+  open: async (job: RunJob) => moved(await openChunks(await tools, job)),
   async stretch(password: Uint8Array, salt: Uint8Array, cost: PasswordCost) {
     await tools;
     const { passes, memoryBytes } = cost;
