@@ -50,7 +50,7 @@ export function gatherWrites(vfs: PoolFiles): void {
   };
 
   for (const name of ['jRead', 'jSync', 'jTruncate', 'jFileSize', 'jClose'] as const) {
-    const use = vfs[name].bind(vfs);
-    vfs[name] = (fileId, ...rest) => flush(fileId) || use(fileId, ...rest);
+    const original = vfs[name].bind(vfs);
+    vfs[name] = (fileId, ...rest) => flush(fileId) || original(fileId, ...rest);
   }
 }
