@@ -30,7 +30,7 @@ export function LinkForm({ albumId, onCreated }: Props): ReactElement {
       <Text variant="footnote" tone="secondary" bold>
         {t('expiry.label')}
       </Text>
-      <Pills
+      <Pills<Expiry>
         label={t('expiry.label')}
         options={(Object.keys(DAYS) as Expiry[]).map((value) => ({
           value,
