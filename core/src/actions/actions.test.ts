@@ -1,5 +1,6 @@
 import { updateItems } from '@keepsake/protocol';
 import { describe, expect, test } from 'vitest';
+import { TEST_PASSWORD } from '../account/testing/accounts.ts';
 import { noise, writeFile } from '../../../testing/files.ts';
 import { startRig } from '../../../testing/rig.ts';
 
@@ -13,6 +14,8 @@ async function threePhotos() {
   await other.backUp(photos);
   const app = await rig.device({ automatic: true });
   const [a, b, c] = (await app.items()).map(({ id }) => id);
+  for (const { client } of [app, other])
+    await client.lock.openVault({ kind: 'password', password: TEST_PASSWORD });
   return { rig, app, other, a, b, c };
 }
 
