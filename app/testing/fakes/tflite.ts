@@ -1,5 +1,5 @@
 import { basename, dirname } from 'node:path';
-import type { ModelPort } from '@keepsake/core/ports/models';
+import type { ModelInput, ModelPort } from '@keepsake/core/ports/models';
 import { disk } from '../device/disk';
 import { fakeExpoModule, nodeRequire, onNewPhone } from '../native-modules';
 
@@ -10,7 +10,7 @@ fakeExpoModule('ExpoBattery', { getBatteryStateAsync: async () => (battery.isCha
 
 const paths = new WeakMap<ArrayBuffer, string>();
 /** Models that were made and not yet disposed of. */
-export const liveModels = new Set<object>();
+const liveModels = new Set<object>();
 let runtime: ModelPort | null = null;
 
 onNewPhone(() => (battery.isCharging = false));
@@ -28,7 +28,7 @@ function createModel(data: ArrayBuffer) {
       const values =
         name === 'siglip-words.tflite' ? new Int32Array(input!) : new Float32Array(input!);
       // As in the library, each output has one buffer, which the next run overwrites.
-      return (await runtime.run(name, values)).map((output, index) => {
+      return (await runtime.run(name, values as ModelInput)).map((output, index) => {
         (reused[index] ??= new Float32Array(output.length)).set(output);
         return reused[index].buffer;
       });

@@ -1,5 +1,6 @@
 import type { People } from '../people/people.ts';
 import type { Database, SqlValue } from '../ports/database.ts';
+import type { Clock } from '../ports/device.ts';
 import { IN_LIST } from '../store/state.ts';
 import { MAX_QUERY_LENGTH, type SearchResult } from './api.ts';
 import type { Embeddings } from './embeddings.ts';
@@ -18,6 +19,7 @@ interface Filter {
 
 interface FinderParts {
   db: Database;
+  clock: Clock;
   people: Pick<People, 'named'>;
   albums(): { id: string; name: string }[];
   /** Null while this device lacks the model. */
@@ -102,9 +104,12 @@ export class Finder {
     if (taken) filters.push({ sql: 'taken_local GLOB ?', values: [taken] });
     const filtered = filters.length > 0 ? await this.select(filters) : null;
     if (words.length === 0 || filtered?.length === 0) return { ids: filtered ?? [], ranked: false };
-    const [byWords, byPicture] = await Promise.all([
-      this.select([...filters, withWords(words, albums)]),
+    const [byPicture, byWords] = await Promise.all([
       this.showing(words.join(' '), filtered && new Set(filtered), MAX_RANKED),
+      // A moment later, so that the model is at work on its own thread while the database is read.
+      new Promise<void>((resume) => this.parts.clock.after(0, resume)).then(() =>
+        this.select([...filters, withWords(words, albums)]),
+      ),
     ]);
     return { ids: [...byWords, ...byPicture], ranked: byPicture.length > 0 };
   }

@@ -61,6 +61,7 @@ export async function openSearch(services: SearchServices): Promise<Search> {
   await runs.load();
   const finder = new Finder({
     db,
+    clock: host.clock,
     people,
     albums: () => [...library.albums.names()].map(([id, name]) => ({ id, name })),
     embeddings: async () => (runs.packs.includes('things') ? embeddings : null),
