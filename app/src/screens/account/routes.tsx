@@ -1,6 +1,7 @@
 import { AccountSecurityRow, TwoFactorRow } from '../../components/account/SecurityRows';
 import type { Area, StackRoute } from '../../navigation/types';
 import AccountSecurityScreen from './AccountSecurityScreen';
+import AddAuthenticatorScreen from './AddAuthenticatorScreen';
 import AddPasskeyScreen from './AddPasskeyScreen';
 import BackupCodesScreen from './BackupCodesScreen';
 import ChangePasswordScreen from './ChangePasswordScreen';
@@ -12,7 +13,6 @@ import ReplacePhraseScreen from './ReplacePhraseScreen';
 import SignUpScreen from './SignUpScreen';
 import TurnOffTwoFactorScreen from './TurnOffTwoFactorScreen';
 import TwoFactorScreen from './TwoFactorScreen';
-import TwoFactorSetupScreen from './TwoFactorSetupScreen';
 import WelcomeScreen from './WelcomeScreen';
 
 declare module '../../navigation/types' {
@@ -62,7 +62,7 @@ export const accountArea: Area = {
     { name: 'TwoFactor', component: TwoFactorScreen, path: 'two-factor' },
     {
       name: 'TwoFactorSetup',
-      component: TwoFactorSetupScreen,
+      component: AddAuthenticatorScreen,
       path: 'two-factor/setup',
       options: noSwipe,
     },

@@ -20,7 +20,7 @@ type Stage =
   | { name: 'backup_codes'; codes: string[] };
 
 /** Turns two-factor on, or moves it to a new authenticator. */
-export default function TwoFactorSetupScreen({
+export default function AddAuthenticatorScreen({
   navigation,
 }: ScreenProps<'TwoFactorSetup'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
