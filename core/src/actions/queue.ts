@@ -2,6 +2,7 @@ import { codeOf, type ErrorCode } from '@keepsake/protocol';
 import { z } from 'zod';
 import { randomId } from '../crypto/ids.ts';
 import { coalesce } from '../flow/coalesce.ts';
+import { OUT_OF_REACH } from '../flow/out-of-reach.ts';
 import type { AccountScope } from '../scope.ts';
 import type { Action, ActionKind, ActionKinds } from './api.ts';
 
@@ -10,14 +11,7 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 20_000;
 /** After this many server faults in a row, an action stops holding up those behind it. */
 const FAULTS_ALLOWED = 5;
-const OUT_OF_REACH: ErrorCode[] = [
-  'offline',
-  'certificate',
-  'unauthorized',
-  'rate_limited',
-  'storage_unavailable',
-  'cancelled',
-];
+const HOLD_UPS: ErrorCode[] = [...OUT_OF_REACH, 'rate_limited', 'storage_unavailable'];
 const FAULTS: ErrorCode[] = ['internal', 'bad_reply', 'conflict', 'stale_key'];
 
 const storedAction = z.object({ id: z.string(), kind: z.string(), data: z.unknown() });
@@ -121,7 +115,7 @@ export class ActionQueue {
       await this.perform(action);
     } catch (error) {
       refusal = codeOf(error);
-      if (OUT_OF_REACH.includes(refusal)) throw error;
+      if (HOLD_UPS.includes(refusal)) throw error;
       if (FAULTS.includes(refusal) && ++this.faults < FAULTS_ALLOWED) throw error;
     }
     this.faults = 0;

@@ -2,6 +2,7 @@ import { KeepsakeError, MAX_COMMENT_LENGTH, codeOf } from '@keepsake/protocol';
 import { z } from 'zod';
 import type { ActionQueue } from '../actions/queue.ts';
 import { randomId } from '../crypto/ids.ts';
+import { retryOn } from '../flow/conflicts.ts';
 import type { Library } from '../library/library.ts';
 import type { AccountScope } from '../scope.ts';
 import { isShared, roleIn } from '../sharing/membership.ts';
@@ -31,11 +32,12 @@ function handleCommentActions(
 
   async function addComment(comment: StoredComment): Promise<void> {
     try {
-      await post(comment).catch(async (error: unknown) => {
-        if (codeOf(error) !== 'stale_key') throw error;
-        await library.sync();
-        await post(comment);
-      });
+      await retryOn(
+        'stale_key',
+        () => post(comment),
+        () => library.sync(),
+        2,
+      );
     } catch (error) {
       // What was written is not lost with a refusal: it becomes the draft again.
       const isFinal = ['forbidden', 'not_found', 'limit_reached'].includes(codeOf(error));

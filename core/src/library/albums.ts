@@ -3,12 +3,11 @@ import { KEY_BYTES } from '../crypto/account-keys.ts';
 import type { Collection } from '../crypto/collection-record.ts';
 import { derivedId } from '../crypto/ids.ts';
 import { inBatches } from '../flow/batches.ts';
+import { retryOn } from '../flow/conflicts.ts';
 import type { AccountScope } from '../scope.ts';
 import { ended, isShared } from '../sharing/membership.ts';
 import { IN_LIST } from '../store/state.ts';
 import type { Library } from './library.ts';
-
-const CONFLICT_ROUNDS = 5;
 
 type Scope = Pick<AccountScope, 'host' | 'keys' | 'api' | 'db'>;
 
@@ -68,19 +67,12 @@ export class Albums {
 
   /** Rewrites one of the account's own collections. After a conflict, `change` sees the newer one. */
   async change(id: string, change: (album: Collection) => Collection): Promise<void> {
-    for (let round = 1; ; round++) {
+    const write = (): Promise<void> => {
       const album = this.existing(id);
       if (album.ownerId !== this.scope.keys.accountId) throw new KeepsakeError('forbidden');
-      try {
-        return await this.library.collections.put({
-          ...change(album),
-          revision: album.revision + 1,
-        });
-      } catch (error) {
-        if (codeOf(error) !== 'conflict' || round === CONFLICT_ROUNDS) throw error;
-        await this.library.sync();
-      }
-    }
+      return this.library.collections.put({ ...change(album), revision: album.revision + 1 });
+    };
+    await retryOn('conflict', write, () => this.library.sync());
   }
 
   async delete(id: string): Promise<void> {
@@ -128,14 +120,9 @@ export class Albums {
 
   /** Adds the account's own items. Returns those that the server does not have. */
   async add(collectionId: string, itemIds: string[]): Promise<string[]> {
-    for (let round = 1; ; round++) {
-      try {
-        return await this.library.wraps.put(this.existing(collectionId), itemIds);
-      } catch (error) {
-        if (codeOf(error) !== 'stale_key' || round === CONFLICT_ROUNDS) throw error;
-        await this.library.sync();
-      }
-    }
+    const write = (): Promise<string[]> =>
+      this.library.wraps.put(this.existing(collectionId), itemIds);
+    return retryOn('stale_key', write, () => this.library.sync());
   }
 
   /** Hidden and trashed items too, since they keep their albums. */

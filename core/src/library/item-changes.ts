@@ -1,12 +1,11 @@
 import { KeepsakeError, purgeItems, updateItems, type ItemState } from '@keepsake/protocol';
 import { sealItem, type ItemRecord, type Tombstone } from '../crypto/item-record.ts';
 import { inBatches } from '../flow/batches.ts';
+import { CONFLICT_ROUNDS } from '../flow/conflicts.ts';
 import type { AccountScope } from '../scope.ts';
 import type { Library } from './library.ts';
 import { confirmed } from './patch.ts';
 import type { StoredFile, StoredItem } from './stored-item.ts';
-
-const CONFLICT_ROUNDS = 5;
 
 /** Gives an item's next private record. It may be called again, on a newer one, after a conflict. */
 export type RecordChange = (record: ItemRecord, item: StoredItem) => ItemRecord;

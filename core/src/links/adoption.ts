@@ -7,6 +7,7 @@ import {
 } from '@keepsake/protocol';
 import { Mutex } from 'async-mutex';
 import pLimit from 'p-limit';
+import { OUT_OF_REACH } from '../flow/out-of-reach.ts';
 import type { Collected } from './api.ts';
 import { Inspector } from './inspect.ts';
 import type { Ledger, LinkRecord } from './ledger.ts';
@@ -17,14 +18,7 @@ const INSPECTIONS_AT_ONCE = 3;
 const RETRY_MS = 15 * 60_000;
 
 /** Each of these would meet every other upload too, so it ends the round. */
-const HOLD_UPS: ErrorCode[] = [
-  'offline',
-  'needs_wifi',
-  'certificate',
-  'unauthorized',
-  'rate_limited',
-  'cancelled',
-];
+const HOLD_UPS: ErrorCode[] = [...OUT_OF_REACH, 'needs_wifi', 'rate_limited'];
 
 type Outcome = Exclude<keyof Collected, 'waiting'>;
 

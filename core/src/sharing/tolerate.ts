@@ -1,6 +1,5 @@
-import { KeepsakeError, type ErrorCode } from '@keepsake/protocol';
-
-const OUT_OF_REACH: ErrorCode[] = ['offline', 'certificate', 'unauthorized', 'cancelled'];
+import { KeepsakeError } from '@keepsake/protocol';
+import { OUT_OF_REACH } from '../flow/out-of-reach.ts';
 
 /** A refusal or a bad record, as opposed to a lost connection or a fault of our own. */
 export function isTolerated(error: unknown): boolean {

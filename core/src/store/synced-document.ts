@@ -1,13 +1,12 @@
-import { codeOf, putDocument, readDocument } from '@keepsake/protocol';
+import { putDocument, readDocument } from '@keepsake/protocol';
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 import { openJson, sealJson } from '../crypto/box.ts';
 import { context } from '../crypto/context.ts';
 import { derivedId } from '../crypto/ids.ts';
+import { retryOn } from '../flow/conflicts.ts';
 import type { AccountScope } from '../scope.ts';
 import { readState, stateWrite } from './state.ts';
-
-const CONFLICT_ROUNDS = 5;
 
 type Scope = Pick<AccountScope, 'host' | 'keys' | 'api' | 'db'>;
 
@@ -56,28 +55,19 @@ export class SyncedDocument<T> {
 
   /** `change` may be called again on a newer value, which may already hold its own earlier result. */
   update(change: (value: T) => T): Promise<T> {
-    return this.turn.runExclusive(async () => {
-      const { api, host, keys } = this.scope;
-      for (let round = 1; ; round++) {
-        const replaces = this.sealed?.revision ?? 0;
-        const revision = replaces + 1;
-        const value = change(this.value);
-        const record = sealJson(
-          host.crypto.sodium,
-          value,
-          context('document', this.id, revision),
-          keys.libraryKey,
-        );
-        try {
-          await api.call(putDocument, { id: this.id, replaces, revision, record });
-          await this.keep({ revision, record });
-          return this.value;
-        } catch (error) {
-          if (codeOf(error) !== 'conflict' || round === CONFLICT_ROUNDS) throw error;
-          await this.fetch();
-        }
-      }
-    });
+    const write = (): Promise<T> => this.write(change(this.value));
+    return this.turn.runExclusive(() => retryOn('conflict', write, () => this.fetch()));
+  }
+
+  private async write(value: T): Promise<T> {
+    const { api, host, keys } = this.scope;
+    const replaces = this.sealed?.revision ?? 0;
+    const revision = replaces + 1;
+    const bound = context('document', this.id, revision);
+    const record = sealJson(host.crypto.sodium, value, bound, keys.libraryKey);
+    await api.call(putDocument, { id: this.id, replaces, revision, record });
+    await this.keep({ revision, record });
+    return this.value;
   }
 
   private async fetch(): Promise<boolean> {
