@@ -9,7 +9,8 @@ import { sourceOf } from '../media/bytes.ts';
 import { couldHoldClip, motionClipIn } from '../media/motion-clip.ts';
 import type { ByteSample, MediaPart, MediaRequest } from './api.ts';
 import { throwIfCancelled, withDeadline } from './deadline.ts';
-import { decodableStill, readWhole, type OpenOriginal, type Originals } from './originals.ts';
+import { decodableStill, readWhole } from './decodable.ts';
+import type { OpenOriginal, Originals } from './originals.ts';
 import type { MediaUrl, ShowOptions } from './port.ts';
 import type { PreviewServices } from './services.ts';
 

@@ -15,6 +15,7 @@ import type { Host } from '../ports/host.ts';
 import type { ByteSource } from '../ports/source.ts';
 import type { AccountScope } from '../scope.ts';
 import { Batcher } from './batcher.ts';
+import { readRange } from './read-range.ts';
 
 /** Wraps each fetch of a stream, for a caller that wants to retry it. */
 export type Attempt = <T>(fetch: () => Promise<T>) => Promise<T>;
@@ -126,17 +127,12 @@ export class SealedReader<File extends SealedFile> {
       size: file.record.size,
       read: async (offset, length) => {
         if (offset + length > file.record.size) throw new RangeError('Read past the end');
-        const first = Math.floor(offset / CHUNK_BYTES);
-        const runs = splitRun({ first, count: chunkCount(offset + length) - first }, runChunks);
-        const out = new Uint8Array(length);
-        await Promise.all(
-          runs.map(async (run) => {
-            const { bytes } = await this.plainRun(file, run);
-            const start = run.first * CHUNK_BYTES - offset;
-            out.set(bytes.subarray(Math.max(0, -start), length - start), Math.max(0, start));
-          }),
+        return readRange(
+          offset,
+          length,
+          runChunks,
+          async (run) => (await this.plainRun(file, run)).bytes,
         );
-        return out;
       },
     };
   }

@@ -16,7 +16,7 @@ import {
   storedAs,
 } from '@keepsake/core/media/testing/pictures';
 import { THUMBNAIL } from '@keepsake/core/previews/limits';
-import { decodableStill } from '@keepsake/core/previews/originals';
+import { decodableStill } from '@keepsake/core/previews/decodable';
 import { MAX_PREVIEW_BYTES } from '@keepsake/protocol';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';

@@ -1,6 +1,6 @@
 import { KeepsakeError } from '@keepsake/core';
 import { endingOfMime } from '@keepsake/core/media/kinds';
-import { piecesOf } from '@keepsake/core/previews/originals';
+import { piecesOf } from '@keepsake/core/previews/decodable';
 import type { MediaInput, MediaUrl, ShowOptions } from '@keepsake/core/previews/port';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';

@@ -1,7 +1,7 @@
 import { KeepsakeError } from '@keepsake/core';
 import { isRaw, kindOfMime } from '@keepsake/core/media/kinds';
 import { browsersDraw } from '@keepsake/core/previews/limits';
-import { piecesOf } from '@keepsake/core/previews/originals';
+import { piecesOf } from '@keepsake/core/previews/decodable';
 import type { MediaUrl, PicturePort } from '@keepsake/core/previews/port';
 import type { HostTools } from '../host-tools';
 import { proxy } from '../rpc';
