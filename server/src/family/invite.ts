@@ -1,5 +1,6 @@
 import { KeepsakeError, MAX_FAMILY_MEMBERS, type SentInvitation } from '@keepsake/protocol';
 import { Attempts, tooManyAttempts, type Limit } from '../account/attempts.ts';
+import { emailOf } from '../account/email-of.ts';
 import { createInvitation, type Invitation } from '../account/invitations.ts';
 import { newId } from '../account/secrets.ts';
 import { DAY, MINUTE } from '../clock.ts';
@@ -10,7 +11,7 @@ import { familyMail } from '../mail/messages.ts';
 import { hasLivePlan, holdFamily } from '../quota/pool.ts';
 import { updateQuota, withAccount } from '../quota/quota.ts';
 import type { QuotaRow } from '../quota/schema.ts';
-import { emailOf, invitedBy, peopleOf } from './people.ts';
+import { invitedBy, peopleOf } from './people.ts';
 
 /** Inviting and withdrawing in a loop must not become a way to send mail or make accounts in bulk. */
 const INVITATIONS: Limit = { allowed: 20, firstWaitMs: MINUTE, longestWaitMs: DAY, memoryMs: DAY };

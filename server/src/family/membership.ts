@@ -1,9 +1,10 @@
 import { KeepsakeError } from '@keepsake/protocol';
+import { emailOf } from '../account/email-of.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/tables.ts';
 import { familyOf, hasLivePlan, holdFamily } from '../quota/pool.ts';
 import { readQuota, readUsage, updateQuota, withAccount } from '../quota/quota.ts';
-import { emailOf, peopleOf } from './people.ts';
+import { peopleOf } from './people.ts';
 import type { FamilyRow } from './schema.ts';
 
 /** In the order of their ids, as two admins may accept each other's invitations at once. */

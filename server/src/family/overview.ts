@@ -1,8 +1,9 @@
 import type { FamilyOverview } from '@keepsake/protocol';
+import { emailOf } from '../account/email-of.ts';
 import type { Db } from '../database/tables.ts';
 import { familyOf } from '../quota/pool.ts';
 import { readQuota } from '../quota/quota.ts';
-import { emailOf, invitedBy, peopleOf } from './people.ts';
+import { invitedBy, peopleOf } from './people.ts';
 
 export async function ownFamily(db: Db, accountId: string): Promise<FamilyOverview['family']> {
   const family = await familyOf(db, await readQuota(db, accountId));

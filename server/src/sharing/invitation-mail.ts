@@ -1,10 +1,10 @@
 import type { CollectionRecord } from '@keepsake/protocol';
 import { Attempts, type Limit } from '../account/attempts.ts';
+import { emailOf } from '../account/email-of.ts';
 import { takeTurn } from '../account/turn.ts';
 import { DAY, HOUR } from '../clock.ts';
 import type { Context } from '../context.ts';
 import type { Mail, Mailer } from '../mail/mailer.ts';
-import { emailOf } from './members.ts';
 
 const MAILS_TO_ADDRESS: Limit = {
   allowed: 5,

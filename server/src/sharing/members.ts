@@ -1,4 +1,5 @@
 import { KeepsakeError, type CollectionRecord, type Roster } from '@keepsake/protocol';
+import { emailOf } from '../account/email-of.ts';
 import { confirmedAmong } from '../addresses/confirmed.ts';
 import { forIds, insertAll } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
@@ -78,9 +79,4 @@ export async function writeMembers(
     invited.map((email) => ({ collection_id: id, email })),
   );
   return invited.filter((email) => !invitedBefore.some((row) => row.email === email));
-}
-
-export async function emailOf(db: Db, accountId: string): Promise<string> {
-  const account = db.selectFrom('accounts').select('email').where('id', '=', accountId);
-  return (await account.executeTakeFirstOrThrow()).email;
 }

@@ -1,10 +1,10 @@
 import type { SharingState } from '@keepsake/protocol';
+import { emailOf } from '../account/email-of.ts';
 import { confirmedAmong, isAddressConfirmed } from '../addresses/confirmed.ts';
 import type { Context } from '../context.ts';
 import { forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
 import type { CollectionRow } from '../library/schema.ts';
-import { emailOf } from './members.ts';
 
 type Reading = Pick<Context, 'db' | 'settings'>;
 
