@@ -6,10 +6,9 @@ import { open, openJson, orDamaged, seal, sealJson } from './box.ts';
 import { context } from './context.ts';
 import type { Sodium } from './port.ts';
 
-export type FileRole = 'original' | 'motion' | 'edit' | 'sidecar' | 'preview';
-
 /** Describes one exact file. It never changes. Unknown fields and roles are kept. */
 export const fileRecord = z.looseObject({
+  /** `original`, `motion`, `edit`, `sidecar` or `preview`. */
   role: z.string(),
   name: z.string(),
   size: z.int().positive().max(MAX_FILE_BYTES),
