@@ -1,3 +1,4 @@
+import * as models from '@keepsake/protocol/models';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
@@ -38,7 +39,7 @@ async function poster() {
 
 test('every route of the protocol is served and described', async () => {
   const { server } = await setUp();
-  const routes = Object.values(protocol).filter(
+  const routes = Object.values({ ...protocol, ...models }).filter(
     (value) => typeof value === 'object' && 'access' in value,
   );
   const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
