@@ -1,4 +1,4 @@
-import { TEST_PASSWORD } from '@keepsake/core/account/testing/accounts';
+import { TEST_PASSWORD, signUpForTest } from '@keepsake/core/account/testing/accounts';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { eventually, launch, newPhone, phoneAndServer, signUp } from '../../../testing';
@@ -30,6 +30,20 @@ async function tiles(label: string, pattern: RegExp): Promise<string[]> {
   return group.getAllByText(pattern).map((text) => text.props.children);
 }
 
+async function keepBackupCodes(): Promise<string[]> {
+  const codes = await tiles('Backup codes', /^\w{4}-/);
+  await fireEvent.press(screen.getByRole('checkbox'));
+  await press('Done');
+  await screen.findByText('10 left');
+  return codes;
+}
+
+async function expectRefused(code: string): Promise<void> {
+  await type('6-digit code', code);
+  await eventually(() => expect(screen.getByLabelText('6-digit code').props.value).toBe(''));
+  screen.getByText(/not right/);
+}
+
 async function expectSignedIn(): Promise<void> {
   await screen.findByRole('button', { name: 'Not now' });
   expect((await (await launch()).account.session()).name).toBe('signed_in');
@@ -40,13 +54,17 @@ async function openSettings(): Promise<void> {
   await fireEvent.press(await screen.findByRole('tab', { name: /Settings/ }));
 }
 
-async function sendPasswordOnNewPhone(email: string): Promise<void> {
+async function openLogInOnNewPhone(): Promise<void> {
   await screen.unmount();
   await newPhone();
   usePreferences.setState(usePreferences.getInitialState());
   await renderApp();
   await type('Custom server', server.url);
   await press('Log in');
+}
+
+async function sendPasswordOnNewPhone(email: string): Promise<void> {
+  await openLogInOnNewPhone();
   await type('E-mail address', email);
   await type('Password', TEST_PASSWORD);
   await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
@@ -124,4 +142,53 @@ test('a phone logs in with a pasted code, and turns two-factor off with a backup
   await type('Backup code', backupCodes[0]!);
   await press('Verify');
   await screen.findByText('Set up two-factor');
+});
+
+test('an owner moves to a new authenticator, renews the codes, then forgets the password', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined as never);
+  const { account } = await launch();
+  const email = 'grace@example.com';
+  const { recoveryPhrase } = await signUpForTest({ account }, { serverUrl: server.url, email });
+  await account.prove({ password: TEST_PASSWORD });
+  const { secret: oldSecret } = await account.beginTotp();
+  await account.confirmTotp(await nextCode(oldSecret));
+  await renderApp();
+  async function prove(secret: string): Promise<void> {
+    await type('Password', TEST_PASSWORD);
+    await press('Continue');
+    await type('6-digit code', await nextCode(secret));
+  }
+
+  await openSettings();
+  await screen.findByText('On');
+  await press(/Two-factor authentication/);
+  await press(/Move to a new authenticator/);
+  await prove(oldSecret);
+  await press('Open in an authenticator');
+  const secret = new URL(openUrl.mock.lastCall![0]).searchParams.get('secret')!;
+  await press('Continue');
+  await type('6-digit code', await nextCode(secret));
+  const oldCodes = await keepBackupCodes();
+  await press(/Make new backup codes/);
+  await prove(secret);
+  expect(await keepBackupCodes()).not.toContain(oldCodes[0]);
+
+  await openLogInOnNewPhone();
+  await press('Forgot your password?');
+  await type('E-mail address', email);
+  await type('Recovery phrase', recoveryPhrase);
+  await type('New password', `${TEST_PASSWORD} again`);
+  await type('Repeat password', `${TEST_PASSWORD} again`);
+  await press('Set password');
+  for (let count = 0; count < 5; count++) await expectRefused(await nextCode(oldSecret));
+  screen.getByText(/Try again in 0:\d\d/);
+  expect(screen.getByRole('button', { name: 'Verify' })).toBeDisabled();
+
+  const code = await nextCode(secret);
+  const { now } = Date;
+  const later = jest.spyOn(Date, 'now').mockImplementation(() => now() + STEP_MS);
+  await eventually(() => expect(screen.queryByText(/Try again in/)).toBeNull());
+  later.mockRestore();
+  await type('6-digit code', code);
+  await expectSignedIn();
 });
