@@ -3,7 +3,11 @@ import { createAccount } from './account/index.ts';
 import type { Client, Engine, EngineOptions } from './client.ts';
 import { Events } from './events.ts';
 import { openFeatures } from './features.ts';
-import { isAnnouncedWhileLocked, isCallableWhileLocked } from './lock/while-locked.ts';
+import {
+  isAnnouncedWhileLocked,
+  isCallableWhileLocked,
+  withoutNames,
+} from './lock/while-locked.ts';
 import type { Host } from './ports/host.ts';
 import { answerCalls, remoteClient } from './remote.ts';
 import { Sessions } from './session.ts';
@@ -26,7 +30,9 @@ export async function createEngine(host: Host, options: EngineOptions): Promise<
     }),
     subscribe: (listener) =>
       events.subscribe((event) => {
-        if (!isLocked() || isAnnouncedWhileLocked(event.topic)) listener(event);
+        if (isLocked() && event.topic === 'backup')
+          listener({ ...event, payload: withoutNames(event.payload) });
+        else if (!isLocked() || isAnnouncedWhileLocked(event.topic)) listener(event);
       }),
     close: () => sessions.close(),
   };

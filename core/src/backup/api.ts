@@ -32,6 +32,7 @@ export type BackupPhase =
 
 export interface ActiveUpload {
   assetId: string;
+  /** Empty for a hidden file. */
   name: string;
   sentBytes: number;
   totalBytes: number;
@@ -48,7 +49,7 @@ export interface BackupStatus {
   done: number;
   skipped: number;
   failed: number;
-  /** The largest few under way. */
+  /** The largest few under way. None while the app is locked. */
   active: ActiveUpload[];
   sentBytes: number;
   pendingBytes: number;
@@ -113,6 +114,7 @@ export interface BackupApi {
   backUp(request: BackupRequest): Promise<BackupReport>;
   /** Scans the chosen folders and retries what failed. Resolves when nothing more can be done now. */
   catchUp(): Promise<void>;
+  /** A hidden file's name and path are empty while the vault is shut. */
   problems(page: { offset: number; limit: number }): Promise<BackupProblem[]>;
   /** Tries skipped and failed files again: those named, or all. */
   retry(assetIds?: string[]): Promise<void>;

@@ -15,6 +15,10 @@ export function inState(...states: string[]): string {
 export const IN_FOLDERS = `(?1 IS NULL OR EXISTS (SELECT 1 FROM folder_assets
   WHERE asset_id = assets.id AND +folder_id IN (SELECT value FROM json_each(?1))))`;
 
+/** Holds for the source of a hidden item, and for an asset that is imported as hidden. */
+export const IS_HIDDEN = `(coalesce(asset ->> '$.record.hidden', 0)
+  OR EXISTS (SELECT 1 FROM items WHERE items.id = assets.item_id AND +items.hidden = 1))`;
+
 export const BACK_TO_PENDING = `state = 'pending', reason = NULL, error = NULL, failures = 0, retry_at = 0`;
 
 function allowsVideos(setting: string): string {
@@ -36,6 +40,7 @@ export interface Job {
   failures: number;
   includeDeleted: boolean;
   videos: boolean;
+  hidden: boolean;
 }
 
 export interface ProblemCounts {
@@ -50,6 +55,7 @@ interface JobRow {
   failures: number;
   include_deleted: number;
   videos: number | null;
+  hidden: number;
 }
 
 function stateValues(state: AssetState): SqlValue[] {
@@ -192,8 +198,8 @@ export class Queue {
 
   private async loadAll(ids: string[]): Promise<(Job | null)[]> {
     const rows = await this.db.all<JobRow>(
-      `SELECT id, asset, failures, include_deleted, ${allowsVideos('?')} AS videos FROM assets
-        WHERE id ${IN_LIST} AND +state = 'pending'`,
+      `SELECT id, asset, failures, include_deleted, ${allowsVideos('?')} AS videos,
+        ${IS_HIDDEN} AS hidden FROM assets WHERE id ${IN_LIST} AND +state = 'pending'`,
       [Number(this.videos), JSON.stringify(ids)],
     );
     const jobs = new Map(
@@ -202,6 +208,7 @@ export class Queue {
         {
           asset: JSON.parse(row.asset) as SourceAsset,
           failures: row.failures,
+          hidden: row.hidden === 1,
           includeDeleted: row.include_deleted === 1,
           videos: row.videos !== 0,
         },

@@ -187,7 +187,7 @@ export class Runner {
     const { asset } = job;
     const { meter, listener } = this;
     const control = new AbortController();
-    const upload = meter.start(asset.id, asset.name, asset.size ?? 0);
+    const upload = meter.start(asset.id, job.hidden ? '' : asset.name, asset.size ?? 0);
     this.attempts.add(control);
     if (!this.isCleared) control.abort();
     let state: AssetState;

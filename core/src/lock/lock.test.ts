@@ -49,6 +49,13 @@ describe('the app lock', () => {
     await app.restart();
     const topics = new Set();
     app.engine.subscribe(({ topic }) => topics.add(topic));
+    const told: unknown[] = [];
+    app.engine.subscribe((event) => told.push(event));
+    const { open } = app.host.source;
+    vi.spyOn(app.host.source, 'open').mockImplementation(async (...args) => {
+      told.push(await app.client.backup.status());
+      return open.apply(app.host.source, args);
+    });
     const { library, account, lock, backup, exports } = app.client;
 
     for (const call of [
@@ -64,6 +71,8 @@ describe('the app lock', () => {
     await backup.catchUp();
     expect(await (await rig.device()).items()).toMatchObject([{ name: 'new.jpg' }]);
     expect(topics).not.toContain('library');
+    expect(told).toContainEqual(expect.objectContaining({ pending: 1 }));
+    expect(JSON.stringify(told)).not.toContain('new.jpg');
 
     await rig.server.stop();
     expect(await unlock(pin)).toBe('ok');
@@ -83,8 +92,10 @@ describe('the app lock', () => {
       expect(await code(app.client.lock.setPin(bad))).toBe('invalid_pin');
 
     const sweep = vi.spyOn(app.host.pictures, 'sweep');
+    const sweepShared = vi.spyOn(app.host.exports, 'sweep');
     await app.client.lock.lock();
     expect(sweep).toHaveBeenCalledOnce();
+    expect(sweepShared).toHaveBeenCalledOnce();
   });
 
   test('waits 30 seconds after five wrong PINs, then twice as long each time', async () => {

@@ -105,7 +105,7 @@ export class Lock {
     this.isLocked = true;
     this.isVaultOpen = this.hasShownHidden = false;
     this.announce();
-    await this.parts.conceal();
+    await Promise.all([this.parts.conceal(), this.parts.scope.host.exports.sweep()]);
   }
 
   /** An app that was left while the proof was being checked locks again on its return. */

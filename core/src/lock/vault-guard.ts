@@ -1,11 +1,16 @@
+import { IS_HIDDEN } from '../backup/queue.ts';
 import type { SignedInClient } from '../client.ts';
 import type { View } from '../library/api.ts';
 import type { Database } from '../ports/database.ts';
 import { IN_LIST } from '../store/state.ts';
 import type { Lock } from './lock.ts';
 import { isInVault } from './vault-views.ts';
+import { withoutNames } from './while-locked.ts';
 
-type Guarded = Pick<SignedInClient, 'library' | 'media' | 'exports' | 'comments'>;
+type Guarded = Pick<
+  SignedInClient,
+  'library' | 'media' | 'exports' | 'comments' | 'backup' | 'verify'
+>;
 
 /**
  * Every other view leaves hidden items out by itself. These are the calls that can still reach one,
@@ -16,7 +21,7 @@ export function guardVault<Client extends Guarded>(
   db: Database,
   client: Client,
 ): Client {
-  const { library, media, exports, comments } = client;
+  const { library, media, exports, comments, backup, verify } = client;
 
   async function anyHidden(ids: string[]): Promise<boolean> {
     const sql = `SELECT 1 FROM items WHERE id ${IN_LIST} AND +hidden = 1 LIMIT 1`;
@@ -31,8 +36,47 @@ export function guardVault<Client extends Guarded>(
   const picture = async <T>(id: string, work: () => Promise<T>): Promise<T> =>
     lock.reveal(await anyHidden([id]), work);
 
+  /** Those of the ids whose names must not be told now. */
+  async function nameless(table: 'items' | 'assets', ids: string[]): Promise<Set<string>> {
+    if (lock.isVaultOpen) return new Set();
+    const isHidden = table === 'items' ? '+hidden = 1' : IS_HIDDEN;
+    const sql = `SELECT id FROM ${table} WHERE id ${IN_LIST} AND ${isHidden}`;
+    const rows = await db.all<{ id: string }>(sql, [JSON.stringify(ids)]);
+    return new Set(rows.map(({ id }) => id));
+  }
+
   return {
     ...client,
+    backup: {
+      ...backup,
+      status: async () => {
+        const status = await backup.status();
+        return lock.isLocked ? withoutNames(status) : status;
+      },
+      async problems(page) {
+        const problems = await backup.problems(page);
+        const hidden = await nameless(
+          'assets',
+          problems.map(({ assetId }) => assetId),
+        );
+        return problems.map((one) =>
+          hidden.has(one.assetId) ? { ...one, name: '', path: '' } : one,
+        );
+      },
+    } satisfies Guarded['backup'],
+    verify: {
+      ...verify,
+      async run() {
+        const { damaged, repaired, ...report } = await verify.run();
+        const hidden = await nameless(
+          'items',
+          [...damaged, ...repaired].map(({ id }) => id),
+        );
+        const mask = (items: typeof damaged): typeof damaged =>
+          items.map(({ id, name }) => ({ id, name: hidden.has(id) ? '' : name }));
+        return { ...report, damaged: mask(damaged), repaired: mask(repaired) };
+      },
+    } satisfies Guarded['verify'],
     library: {
       ...library,
       days: (view) => inView(view, () => library.days(view)),

@@ -1,3 +1,4 @@
+import { KeepsakeError } from '@keepsake/protocol';
 import { describe, expect, test, vi } from 'vitest';
 import { filesIn, noise, writeFile } from '../../../testing/files.ts';
 import { startRig } from '../../../testing/rig.ts';
@@ -26,7 +27,7 @@ async function oneHidden() {
   await albums.add(albumId, [plain, secret]);
   await library.setFavourite([plain, secret], true);
   await library.setHidden([secret], true);
-  return { rig, device, client: device.client, albumId, plain, secret };
+  return { rig, device, client: device.client, photos, albumId, plain, secret };
 }
 
 describe('a hidden item', () => {
@@ -111,6 +112,28 @@ describe('a hidden item', () => {
       return openRun(job);
     });
     expect(await code(client.media.sampleBytes(secret))).toBe('vault_shut');
+  });
+
+  test('is not named by a check, a repair or the list of problems while the vault is shut', async () => {
+    const { rig, device, client, photos, secret } = await oneHidden();
+    const { backup, verify, lock } = client;
+    await device.follow(photos);
+    await backup.catchUp();
+    const [item] = await device.items('hidden');
+    await lock.shutVault();
+    await rig.server.damageFile(item.shownFileId);
+    const underWay: string[] = [];
+    vi.spyOn(device.host.source, 'open').mockImplementation(async () => {
+      underWay.push(...(await backup.status()).active.map(({ name }) => name));
+      throw new KeepsakeError('source_unreadable');
+    });
+
+    expect((await verify.run()).damaged).toEqual([{ id: secret, name: '' }]);
+    expect(new Set(underWay)).toEqual(new Set(['']));
+    const page = { offset: 0, limit: 9 };
+    expect(await backup.problems(page)).toMatchObject([{ name: '', path: '' }]);
+    await lock.openVault(password);
+    expect(await backup.problems(page)).toMatchObject([{ name: 'secret.jpg' }]);
   });
 
   test('stays hidden in the trash and after it, and outlasts emptying the ordinary trash', async () => {

@@ -1,4 +1,5 @@
 import { KeepsakeError } from '@keepsake/protocol';
+import type { BackupStatus } from '../backup/api.ts';
 import type { Client } from '../client.ts';
 import type { Topic } from '../events.ts';
 
@@ -26,6 +27,11 @@ export function unlessLocked<Args extends unknown[], Result>(
     if ((await client.lock.state()).locked) throw new KeepsakeError('locked');
     return call(...args);
   };
+}
+
+/** A locked app follows backup's progress, but learns of no file. */
+export function withoutNames(status: BackupStatus): BackupStatus {
+  return { ...status, active: [] };
 }
 
 export function isAnnouncedWhileLocked(topic: Topic): boolean {

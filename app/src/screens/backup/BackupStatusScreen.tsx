@@ -28,7 +28,8 @@ const iconTones = { good: 'good', busy: 'accent', idle: 'secondary', bad: 'bad' 
 function Upload({ upload }: { upload: ActiveUpload }): ReactElement {
   const { t } = useTranslation('backup');
   const styles = useStyles();
-  const { name, sentBytes, totalBytes, downloading } = upload;
+  const { sentBytes, totalBytes, downloading } = upload;
+  const name = upload.name || t('hiddenFile');
   return (
     <View style={styles.upload}>
       <View style={styles.line}>

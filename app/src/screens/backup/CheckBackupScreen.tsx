@@ -64,7 +64,7 @@ function Result({ checked, damaged }: VerifyReport): ReactElement {
       />
       <SettingsGroup note={more > 0 ? t('check.more', { count: more }) : undefined}>
         {damaged.slice(0, NAMES_SHOWN).map(({ id, name }) => (
-          <SettingsRow key={id} icon="document-outline" title={name} />
+          <SettingsRow key={id} icon="document-outline" title={name || t('hiddenFile')} />
         ))}
       </SettingsGroup>
     </>
@@ -87,7 +87,7 @@ export default function CheckBackupScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('check.title')} footer={footer}>
+    <Screen grouped title={t('check.title')} footer={footer}>
       {codeOf(check.error) !== 'cancelled' && <ErrorBox error={check.error} />}
       {check.isPending && <Running />}
       {!!check.data?.repaired.length && (

@@ -28,7 +28,8 @@ function retry(assetIds?: string[]): void {
 function ProblemRow({ problem }: { problem: BackupProblem }): ReactElement {
   const { t } = useTranslation(['backup', 'skips', 'errors']);
   const styles = useStyles();
-  const { assetId, name, path } = problem;
+  const { assetId, path } = problem;
+  const name = problem.name || t('hiddenFile');
   const skipped = problem.state === 'skipped';
   return (
     <View role="listitem" style={styles.row}>
@@ -39,7 +40,7 @@ function ProblemRow({ problem }: { problem: BackupProblem }): ReactElement {
             ? t(`skips:${problem.reason}`)
             : t('skipped.failed', { error: t(`errors:${problem.error}`) })}
         </Text>
-        {path !== name && (
+        {path !== problem.name && (
           <Text variant="caption" tone="faint" numberOfLines={1} ellipsizeMode="head">
             {path}
           </Text>

@@ -8,9 +8,10 @@ import { formatSize } from '../../cli/sizes.ts';
 type Problem = BackupReport['skipped' | 'failed'][number] | BackupProblem;
 
 export function problemLine(problem: Problem): string {
+  const path = safe(problem.path) || 'a hidden file';
   return 'reason' in problem
-    ? `Skipped ${safe(problem.path)}: ${words.skips[problem.reason]}`
-    : `Failed ${safe(problem.path)}: ${errorWords(problem.error)}`;
+    ? `Skipped ${path}: ${words.skips[problem.reason]}`
+    : `Failed ${path}: ${errorWords(problem.error)}`;
 }
 
 function summary(report: BackupReport): string[] {
