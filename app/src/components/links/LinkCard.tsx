@@ -1,35 +1,15 @@
-import { codeOf, type CollectLink } from '@keepsake/core';
+import type { CollectLink } from '@keepsake/core';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Button, Notice, SettingsGroup, Sheet, Text, confirm, toast, toastError } from '..';
+import { Button, SettingsGroup, Sheet, Text, confirm, toast, toastError } from '..';
 import { copyText } from '../../lib/account/copy';
 import { useSubmit } from '../../lib/account/use-submit';
 import { getClient } from '../../state/engine';
 import { radius, space, themed } from '../../theme';
-
-function Waiting({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation('links');
-  const collecting = useSubmit(
-    async () => {
-      const { refused } = await getClient().links.collect();
-      if (refused > 0) toast(t('refused', { count: refused }));
-    },
-    (error) => (codeOf(error) === 'cancelled' ? toast(t('paused')) : toastError(error)),
-  );
-  return (
-    <Notice message={t('waiting', { count })}>
-      <Button
-        kind="link"
-        label={t('collect')}
-        busy={collecting.busy}
-        onPress={() => collecting.submit()}
-      />
-    </Notice>
-  );
-}
+import { WaitingUploads } from './WaitingUploads';
 
 function Handover({ link }: { link: CollectLink }): ReactElement {
   const { t } = useTranslation('links');
@@ -98,7 +78,7 @@ export function LinkCard({ link }: { link: CollectLink }): ReactElement {
           </Text>
         )}
       </View>
-      {waiting > 0 && <Waiting count={waiting} />}
+      {waiting > 0 && <WaitingUploads message={t('waiting', { count: waiting })} />}
       {active && <Handover link={link} />}
     </SettingsGroup>
   );

@@ -10,6 +10,7 @@ import {
   Text,
   toastError,
 } from '../../components';
+import { UploadsLeftOut } from '../../components/links/WaitingUploads';
 import { useSummary } from '../../lib/library/reads';
 import { useVault } from '../../lib/lock/use-vault';
 import {
@@ -68,8 +69,11 @@ export function ExportScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} grouped footer={footer}>
-      <Text tone="secondary">{t(isEmpty ? 'empty' : 'intro')}</Text>
+      <Text variant="callout" tone="secondary">
+        {t(isEmpty ? 'empty' : 'intro')}
+      </Text>
       <ErrorBox error={counts.error} />
+      <UploadsLeftOut />
       {jobs.map((job) =>
         job.report ? (
           <JobResult key={job.id} job={job} report={job.report} />

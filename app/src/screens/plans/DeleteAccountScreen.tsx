@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorBox, Notice, Screen, toast } from '../../components';
 import { Intro } from '../../components/account/Intro';
 import { ProofPage } from '../../components/account/ProofPage';
+import { UploadsLeftOut } from '../../components/links/WaitingUploads';
 import { useProof } from '../../lib/account/use-proof';
 import { useSubmit } from '../../lib/account/use-submit';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,6 +31,7 @@ export default function DeleteAccountScreen({
     return (
       <Screen title={title}>
         <Notice title={t('delete.warningTitle')} message={t('delete.warning')} />
+        <UploadsLeftOut />
         <Intro>{t('delete.ties')}</Intro>
         <Button label={t('delete.export')} onPress={() => navigation.navigate('Export')} />
         <Button kind="danger" label={t('delete.continue')} onPress={() => setWarned(true)} />

@@ -6,7 +6,7 @@ import { STATE_DIRECTORY } from '@keepsake/core/export/port';
 import type { Command } from 'commander';
 import { withDevice, type Device } from '../../cli/device.ts';
 import { EXIT, UsageError } from '../../cli/failure.ts';
-import { note, printResult, safe } from '../../cli/output.ts';
+import { counted, note, printResult, safe } from '../../cli/output.ts';
 import { createProgress, type Progress } from '../../cli/progress.ts';
 import { formatSize } from '../../cli/sizes.ts';
 import { findAlbum, openVault } from '../organise/find.ts';
@@ -36,6 +36,17 @@ function showProgress({ engine }: Device, bar: Progress): void {
     const counts = `${doneItems} of ${totalItems}, ${formatSize(doneBytes)} of ${formatSize(totalBytes)}`;
     bar.update(doneBytes / totalBytes, waiting ? 'Waiting for the server' : counts);
   });
+}
+
+/** Guests' uploads belong to the library, but no export holds them until a device has added them. */
+async function adoptUploads({ client }: Device): Promise<void> {
+  // If the server is out of reach, the export itself waits for it and says so.
+  const links = await client.links.list().catch(() => []);
+  const before = links.reduce((sum, link) => sum + link.waiting, 0);
+  if (before === 0) return;
+  const { waiting } = await client.links.collect().catch(() => ({ waiting: before }));
+  if (waiting > 0)
+    note(`Leaving out ${counted(waiting, 'upload')} from guests. Run \`keepsake link collect\`.`);
 }
 
 /** Exports again whenever the library changes. Resolves with the sum of the runs once stopped. */
@@ -110,6 +121,7 @@ export async function exportTo(
   async function work(device: Device): Promise<ExportReport> {
     const { client, stopped } = device;
     if (options.hidden) await openVault(client);
+    if (!options.item) await adoptUploads(device);
     showProgress(device, await createProgress());
     // It fails only once the engine has closed, and then nothing runs.
     stopped.then(() => client.exports.cancel()).catch(() => undefined);

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import { withDevice } from '../../cli/device.ts';
 import { UsageError } from '../../cli/failure.ts';
-import { note, printResult, safe } from '../../cli/output.ts';
+import { counted, note, printResult, safe } from '../../cli/output.ts';
 import { canPrompt, confirmOnTerminal } from '../../cli/prompts.ts';
 import { giveProof, requireSignedIn, withCode, type CodeOptions } from '../account/ask.ts';
 
@@ -15,8 +15,11 @@ export function addDeleteAccount(program: Command): void {
       if (!options.yes && !canPrompt()) {
         throw new UsageError(`This cannot be undone. ${EXPORT_FIRST} Add --yes to go on.`);
       }
-      return withDevice(async ({ client: { account } }) => {
+      return withDevice(async ({ client: { account, links } }) => {
         const email = await requireSignedIn(account);
+        const waiting = (await links.list()).reduce((sum, link) => sum + link.waiting, 0);
+        if (waiting > 0)
+          note(`This includes ${counted(waiting, 'upload')} from guests, in no export yet.`);
         if (!options.yes) {
           note(EXPORT_FIRST);
           await confirmOnTerminal(`Delete ${safe(email)} and all its photos for ever?`);
