@@ -29,7 +29,14 @@ async function emptyTrash(client: Client, hidden: boolean, command: Command): Pr
   if (ids.length > 0) await confirmOnTerminal(`Delete ${items} for ever?`);
   // By id, so that what is trashed elsewhere while the question waits is not deleted unseen.
   await client.library.purge(ids);
-  printResult(command, { deleted: ids.length }, () => `Deleted ${items} for ever.`);
+  const spared = (await client.library.items(ids)).length;
+  const deleted = ids.length - spared;
+  printResult(command, { deleted }, () => [
+    `Deleted ${counted(deleted, 'item')} for ever.`,
+    ...(spared > 0
+      ? [`Kept ${counted(spared, 'item')} that another device had just changed.`]
+      : []),
+  ]);
 }
 
 export function register(program: Command): void {
