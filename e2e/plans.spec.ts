@@ -41,7 +41,7 @@ test('from a full quota through an upgrade, grace and support to deletion @phone
   await press(page, 'Continue to delete');
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Continue');
-  await press(page, 'Delete for ever');
+  await press(page, 'Delete forever');
   await expect(page.getByText('Your account is deleted')).toBeVisible();
   await sendPassword(page);
   await expect(page.getByRole('alert').filter({ hasText: /password/ })).toBeVisible();

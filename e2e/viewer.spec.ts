@@ -15,7 +15,7 @@ const file = (name: string, buffer: Buffer) => ({
 });
 const sample = (name: string) => file(name, readFileSync(join(mediaDir, 'formats', name)));
 const tile = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(` ${name}$`) });
+  page.getByRole('button', { name: new RegExp(` ${name}(, [\\d:]+)?$`) });
 const shown = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
 const widthOf = async (picture: Locator) => Math.round((await picture.boundingBox())!.width);
 const videoState = (page: Page) =>

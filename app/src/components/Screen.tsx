@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { size, space, themed } from '../theme';
+import { Form } from './Form';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 
@@ -62,7 +63,7 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}
           >
-            {children}
+            <Form>{children}</Form>
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>

@@ -9,6 +9,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, themed, useIsWide } from '../theme';
+import { Form } from './Form';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -76,7 +77,7 @@ function Panel({ title, onClose, children }: Omit<Props, 'visible'>): ReactEleme
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
-            {children}
+            <Form>{children}</Form>
           </ScrollView>
         </Animated.View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -96,7 +97,7 @@ const useStyles = themed((colors) => ({
     maxHeight: '88%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.page,
+    backgroundColor: colors.inset,
   },
   dialog: { maxWidth: 480, paddingTop: space.sm, borderRadius: radius.sheet },
   handle: {

@@ -21,11 +21,13 @@ export function DropTarget({ onDropped }: Props): ReactElement | null {
   if (!hovering) return null;
   return (
     <View style={styles.cover}>
-      <EmptyState
-        icon="cloud-upload-outline"
-        title={t('add.drop')}
-        message={t('add.dropMessage')}
-      />
+      <View style={styles.frame}>
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('add.drop')}
+          message={t('add.dropMessage')}
+        />
+      </View>
     </View>
   );
 }
@@ -33,12 +35,16 @@ export function DropTarget({ onDropped }: Props): ReactElement | null {
 const useStyles = themed((colors) => ({
   cover: {
     position: 'absolute',
-    inset: space.sm,
+    inset: 0,
+    padding: space.sm,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
+  frame: {
+    flex: 1,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.accent,
     borderRadius: radius.group,
-    backgroundColor: colors.page,
-    pointerEvents: 'none',
   },
 }));

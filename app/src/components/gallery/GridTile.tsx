@@ -4,6 +4,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
+import { formatClock } from '../../lib/format';
 import { bump } from '../../lib/haptics';
 import { TILE_GAP } from '../../lib/library/grid-layout';
 import { radius, size, space, themed } from '../../theme';
@@ -42,7 +43,10 @@ export const GridTile = memo(function GridTile({
   const [hovered, setHovered] = useState(false);
   const [now] = useState(Date.now);
   const { t } = useTranslation(['gallery', 'albums']);
-  const label = t(tile.waiting ? 'tile.waiting' : `tile.${tile.type}`, { name: tile.name });
+  const name = t(tile.waiting ? 'tile.waiting' : `tile.${tile.type}`, { name: tile.name });
+  // Voice control goes by the words on show, so the label holds them too.
+  const length = tile.type === 'video' && tile.durationSeconds && formatClock(tile.durationSeconds);
+  const label = length ? t('tile.withLength', { name, length }) : name;
   const left = tile.trashedAt === null ? undefined : daysLeft(tile.trashedAt, now);
 
   function choose(event?: GestureResponderEvent): void {

@@ -86,6 +86,6 @@ const useStyles = themed((colors) => ({
     gap: space.sm,
     padding: space.md,
     borderRadius: radius.lg,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.card,
   },
 }));

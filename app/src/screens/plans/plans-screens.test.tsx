@@ -57,7 +57,7 @@ test('support opens a draft without private data, and deletion returns to the we
   await press('Continue to delete');
   await fireEvent.changeText(await screen.findByLabelText('Password'), TEST_PASSWORD);
   await press('Continue');
-  await press('Delete for ever');
+  await press('Delete forever');
   await screen.findByText('Your account is deleted');
   await screen.findByRole('button', { name: 'Sign up' });
 });

@@ -94,11 +94,13 @@ export default function PartnerScreen(): ReactElement {
           <Text variant="callout" tone="secondary">
             {t('partner.intro')}
           </Text>
-          <InviteForm
-            label={t('partner.email')}
-            action={t('partner.invite')}
-            onSubmit={(email) => getClient().sharing.invitePartner(email)}
-          />
+          <SettingsGroup padded>
+            <InviteForm
+              label={t('partner.email')}
+              action={t('partner.invite')}
+              onSubmit={(email) => getClient().sharing.invitePartner(email)}
+            />
+          </SettingsGroup>
         </>
       )}
       {fromPartner && <Receiving {...fromPartner} />}
