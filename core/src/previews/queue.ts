@@ -1,5 +1,6 @@
 import { codeOf, type ErrorCode } from '@keepsake/protocol';
 import { coalesce } from '../flow/coalesce.ts';
+import { OUT_OF_REACH } from '../flow/out-of-reach.ts';
 import { throttle } from '../flow/throttle.ts';
 import type { PreviewReport } from './api.ts';
 import { throwIfCancelled } from './deadline.ts';
@@ -13,14 +14,11 @@ const MAX_HURRIED = 60;
 
 /** Each of these would meet every other item too, so it ends the run. */
 const HOLD_UPS: ErrorCode[] = [
-  'offline',
+  ...OUT_OF_REACH,
   'needs_wifi',
-  'certificate',
-  'unauthorized',
   'rate_limited',
   'storage_unavailable',
   'disk_full',
-  'cancelled',
 ];
 
 const MISSING = `items WHERE preview_id IS NULL AND owned = 1 AND +place != 'trash' AND NOT EXISTS (
