@@ -1,3 +1,5 @@
+import { isMarkedAsUntransferable } from 'node:worker_threads';
+
 /** A buffer of its own, not zeroed, which can move to another thread. */
 export function allocate(length: number): Uint8Array {
   return new Uint8Array(Buffer.allocUnsafeSlow(length).buffer, 0, length);
@@ -9,7 +11,12 @@ export function spansItsBuffer(bytes: Uint8Array): boolean {
 
 /** Frees a buffer now. Left to the collector, spent runs pile up by the hundred megabytes. */
 export function release(bytes: Uint8Array): void {
-  if (spansItsBuffer(bytes)) (bytes.buffer as ArrayBuffer).transfer(0);
+  if (spansItsBuffer(bytes)) releaseAll(bytes);
+}
+
+/** Frees all of the buffer behind a view, unless that is Node's shared pool. */
+export function releaseAll({ buffer }: Uint8Array): void {
+  if (!isMarkedAsUntransferable(buffer)) (buffer as ArrayBuffer).transfer(0);
 }
 
 export function copyOf(bytes: Uint8Array): Uint8Array {

@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { KeepsakeError } from '@keepsake/core';
 import type { HttpReply, HttpRequest, Transport } from '@keepsake/core/ports/transport';
 import type { Dispatcher } from 'undici';
-import { allocate, release } from './buffers.ts';
+import { allocate, release, releaseAll } from './buffers.ts';
 import { errnoOf } from './errno.ts';
 
 const CONNECT_MS = 15_000;
@@ -66,6 +66,7 @@ function failure(cause: unknown, signal?: AbortSignal): KeepsakeError {
 class ReplyBody {
   private bytes: Uint8Array = new Uint8Array();
   private length = 0;
+  private last: Uint8Array | undefined;
 
   reserve(length: number): void {
     if (length > MOST_REPLY_BYTES) throw new KeepsakeError('bad_reply');
@@ -79,6 +80,9 @@ class ReplyBody {
     this.reserve(this.length + piece.length);
     this.bytes.set(piece, this.length);
     this.length += piece.length;
+    // The parser has finished with one read from the socket when it hands over a part of the next.
+    if (this.last && this.last.buffer !== piece.buffer) releaseAll(this.last);
+    this.last = piece;
   }
 
   whole(): Uint8Array {

@@ -3,6 +3,7 @@ import { access, mkdir, open, readdir, rename, rm, statfs, unlink } from 'node:f
 import type { FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
+import { freeBuffers } from '../free-buffers.ts';
 import { sharedCall } from '../shared-call.ts';
 import { syncFolder } from '../sync-folder.ts';
 import { MARKER_KEY, contentOf, type Content, type Location, type Span } from './location.ts';
@@ -20,9 +21,12 @@ function isMissing(error: unknown): boolean {
 async function fill(file: FileHandle, content: Content): Promise<void> {
   for await (const batch of content.batches) {
     const { bytesWritten } = await file.writev(batch);
-    if (bytesWritten === contentOf(...batch).size) continue;
     // A full disk first shows as a short write. Writing the rest brings out the error.
-    await file.writeFile(Buffer.concat(batch).subarray(bytesWritten));
+    if (bytesWritten < contentOf(...batch).size)
+      await file.writeFile(Buffer.concat(batch).subarray(bytesWritten));
+    // A piece that was cut shares its buffer with the next batch.
+    if (content.readOnce)
+      freeBuffers(batch.filter((piece) => piece.length === piece.buffer.byteLength));
   }
   await fileSyncs(() => file.datasync());
 }

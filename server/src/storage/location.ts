@@ -10,6 +10,8 @@ export interface Span {
 export interface Content {
   size: number;
   batches: AsyncIterable<Uint8Array[]> | Iterable<Uint8Array[]>;
+  /** Nobody reads a batch twice, so a location may free it once it is written. */
+  readOnce?: boolean;
 }
 
 export function contentOf(...parts: Uint8Array[]): Content {

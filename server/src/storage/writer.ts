@@ -24,6 +24,10 @@ class Replay {
     this.kept = keep ? [] : null;
   }
 
+  get isKept(): boolean {
+    return this.kept !== null;
+  }
+
   get possible(): boolean {
     return this.kept !== null || !this.started;
   }
@@ -98,7 +102,11 @@ export class ObjectWriter {
       if (!replay.possible) break;
       try {
         await location.requireRoom?.(size);
-        await location.create(objectKey(id), { size, batches: replay.batches() });
+        await location.create(objectKey(id), {
+          size,
+          batches: replay.batches(),
+          readOnce: !replay.isKept,
+        });
         return location;
       } catch (error) {
         if (replay.failure) throw replay.failure;

@@ -11,6 +11,7 @@ import {
 import pLimit from 'p-limit';
 import { byId, forIds } from '../database/batches.ts';
 import type { Db } from '../database/tables.ts';
+import { freeBuffers } from '../free-buffers.ts';
 import type { Download } from '../http/router.ts';
 import { readableFiles } from '../library/access.ts';
 import { Allowance } from '../storage/allowance.ts';
@@ -43,14 +44,6 @@ async function deliveredTo(
   return byId(uploads.filter((upload) => upload.owner_id === accountId));
 }
 
-/** Left to the collector, the buffers of a fast download would keep it busy half of the time. */
-function free(parts: Buffer[]): void {
-  for (const buffer of new Set(parts.map((part) => part.buffer as ArrayBuffer))) {
-    // Short reads share Node's pool.
-    if (buffer.byteLength > 2 * Buffer.poolSize) buffer.transfer(0);
-  }
-}
-
 export class Downloads {
   private readonly context: StorageContext;
   private readonly waiting = new Allowance(WAITING_BYTES);
@@ -79,8 +72,8 @@ export class Downloads {
     const good = found.filter((run) => intact.has(run));
     const release = this.waiting.take(total);
     const parts = good.flatMap((run) => intact.get(run)!);
-    if (release) void sent.then(() => (release(), free(parts)));
-    else free(parts);
+    if (release) void sent.then(() => (release(), freeBuffers(parts)));
+    else freeBuffers(parts);
     return {
       header: { runs: states },
       length: states.reduce((sum, run) => sum + run.length, 0),

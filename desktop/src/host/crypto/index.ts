@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { KeepsakeError } from '@keepsake/core';
 import type { CryptoPort, PasswordCost, RunJob, RunResult } from '@keepsake/core/crypto/port';
-import { release } from '../buffers.ts';
+import { releaseAll } from '../buffers.ts';
 import { Pool } from './pool.ts';
 import { native, sodium } from './sodium.ts';
 import { perform, sha256, type Task } from './tasks.ts';
@@ -51,7 +51,7 @@ export function createCrypto(options: CryptoOptions = {}): CryptoPort & { close(
     sodium,
     sha256,
     stretchPassword,
-    free: (bytes) => release(new Uint8Array(bytes.buffer)),
+    free: releaseAll,
     digestRun: (bytes) => run({ kind: 'digest', bytes }) as Promise<RunResult>,
     sealRun: (job) => run(runTask('seal', job)) as Promise<RunResult>,
     openRun: (job) => run(runTask('open', job)),

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { digestChunks, openChunks, sealChunks } from '@keepsake/core/crypto/chunks';
 import type { RunJob, RunResult } from '@keepsake/core/crypto/port';
-import { allocate, release, spansItsBuffer } from '../buffers.ts';
+import { allocate, releaseAll, spansItsBuffer } from '../buffers.ts';
 import { sodium } from './sodium.ts';
 
 export type Task = { kind: 'digest'; bytes: Uint8Array } | ({ kind: 'seal' | 'open' } & RunJob);
@@ -20,6 +20,6 @@ export function mayTake(task: Task): boolean {
 export async function perform(task: Task): Promise<RunResult | null> {
   if (task.kind === 'digest') return digestChunks(sha256, task.bytes);
   const result = await (task.kind === 'seal' ? sealChunks : openChunks)(tools, task);
-  if (mayTake(task)) release(new Uint8Array(task.bytes.buffer));
+  if (mayTake(task)) releaseAll(task.bytes);
   return result;
 }
