@@ -25,10 +25,11 @@ export class KnownFiles {
 
   /** The item with this content. One that is stored comes before one that was purged. */
   async itemIdOf(size: number, contentHash: string): Promise<string | null> {
+    // Given bare values, SQLite plans this anew for each file, at ten times the cost of running it.
     const rows = await this.db.all<{ item_id: string; rank: number }>(
       `SELECT item_id, item_id IN (SELECT id FROM lost_items) AS rank FROM files JOIN items ON items.id = item_id
-        WHERE size = ?1 AND content_hash = ?2 AND role NOT IN ('preview', 'sidecar') AND +owned = 1
-      UNION ALL SELECT item_id, 2 FROM purged_files WHERE size = ?1 AND content_hash = ?2`,
+        WHERE size = ?1 + 0 AND content_hash = ?2 || '' AND role NOT IN ('preview', 'sidecar') AND +owned = 1
+      UNION ALL SELECT item_id, 2 FROM purged_files WHERE size = ?1 + 0 AND content_hash = ?2 || ''`,
       [size, contentHash],
     );
     // Sorted here, since SQLite would build a table for it each time, though there is rarely a row.
