@@ -113,6 +113,30 @@ describe('duplicates', () => {
     expect(await devices[1].items()).toMatchObject([{ albums: ['Camera', 'Trip'] }]);
   });
 
+  test("an import adds its details to photos that are already there, but keeps the user's own", async () => {
+    const rig = await startRig();
+    const [photos, archive] = [rig.folder(), rig.folder()];
+    const known = {
+      'a.jpg': { favourite: true, caption: 'Dawn' },
+      'b.jpg': { favourite: true },
+      'c.jpg': { hidden: true },
+    };
+    for (const name of Object.keys(known))
+      for (const folder of [photos, archive]) writeFile(folder, name, noise(name));
+    const scanned = (asset, folderId) =>
+      folderId === archive ? { ...asset, record: known[asset.name] } : asset;
+    const device = await rig.device(spyOnSource({ scanned }));
+    await device.backUp(photos);
+    await device.client.library.setFavourite([(await device.items())[1].id], false);
+
+    expect(await device.backUp(archive)).toMatchObject({ linked: 3, bytesSent: 0 });
+    expect(await device.items()).toMatchObject([
+      { favourite: true, caption: 'Dawn' },
+      { name: 'b.jpg', favourite: false },
+    ]);
+    expect(await device.items('hidden')).toMatchObject([{ name: 'c.jpg' }]);
+  });
+
   test('photos with identical sidecars each keep theirs', async () => {
     const rig = await startRig();
     const device = await rig.device();

@@ -1,8 +1,9 @@
 import { KeepsakeError, MAX_BATCH, MAX_FILE_BYTES, codeOf } from '@keepsake/protocol';
+import type { ItemRecord } from '../crypto/item-record.ts';
 import type { StoredItem } from '../library/stored-item.ts';
 import type { MediaFacts } from '../media/facts.ts';
 import { readFacts } from '../media/read-facts.ts';
-import type { OpenAsset, SourceFile } from '../ports/source.ts';
+import type { OpenAsset, SourceAsset, SourceFile } from '../ports/source.ts';
 import { Batcher } from '../transfer/batcher.ts';
 import type { Attempt, BackupTools } from './attempt.ts';
 import { openPatiently } from './patient-source.ts';
@@ -16,15 +17,27 @@ const NEARLY_FULL_BYTES = 1024 * 1024;
 
 export type Outcome = Placed | { how: 'videos_excluded' };
 
+/** Adds what an asset knows to an item that may have been there before. The user's own choices stay. */
+function withNotes(record: ItemRecord, { token, record: known }: SourceAsset): ItemRecord {
+  const tokens = token && new Set([...(record.assetTokens ?? []), token]);
+  return {
+    ...record,
+    favourite: record.favourite ?? (known?.favourite || undefined),
+    hidden: record.hidden ?? (known?.hidden || undefined),
+    caption: record.caption ?? (known?.caption || undefined),
+    assetTokens: tokens ? [...tokens].slice(-TOKENS_KEPT) : record.assetTokens,
+  };
+}
+
 /** Backs up one asset: its original, then whatever travels with it. */
 export class AssetStorer {
   private readonly tools: BackupTools;
-  private readonly tokens: Batcher<{ itemId: string; token: string }, void>;
+  private readonly notes: Batcher<{ itemId: string; asset: SourceAsset }, void>;
 
   constructor(tools: BackupTools) {
     this.tools = tools;
-    this.tokens = new Batcher({
-      run: (news) => this.addTokens(news),
+    this.notes = new Batcher({
+      run: (news) => this.addNotes(news),
       batchesAtOnce: 1,
       maxJobs: MAX_BATCH,
     });
@@ -98,7 +111,9 @@ export class AssetStorer {
       );
       if (sent && how === 'linked') how = 'uploaded';
     }
-    if (asset.token) await this.tokens.add({ itemId: placed.itemId, token: asset.token });
+    const { favourite, caption, hidden } = asset.record ?? {};
+    if (asset.token || favourite || caption || hidden)
+      await this.notes.add({ itemId: placed.itemId, asset });
     return { itemId: placed.itemId, how };
   }
 
@@ -132,14 +147,14 @@ export class AssetStorer {
     return (await readFacts(file, hints, this.tools.scope.host.clock.now())) ?? undefined;
   }
 
-  private async addTokens(news: { itemId: string; token: string }[]): Promise<void[]> {
+  private async addNotes(news: { itemId: string; asset: SourceAsset }[]): Promise<void[]> {
     await this.tools.library.items.update(
       news.map(({ itemId }) => itemId),
-      (record, { id }) => {
-        const added = news.filter(({ itemId }) => itemId === id).map(({ token }) => token);
-        const tokens = new Set([...(record.assetTokens ?? []), ...added]);
-        return { ...record, assetTokens: [...tokens].slice(-TOKENS_KEPT) };
-      },
+      (record, { id }) =>
+        news
+          .filter(({ itemId }) => itemId === id)
+          .map(({ asset }) => asset)
+          .reduce(withNotes, record),
     );
     return [];
   }
