@@ -33,7 +33,7 @@ async function everythingElse(): Promise<string[]> {
     const found = await sql`select * from ${sql.table(name)}`.execute(db);
     if (name !== 'attempts') rows.push(...found.rows.map((row) => name + JSON.stringify(row)));
   }
-  return rows.filter((row) => !row.includes(world.stranger.form.accountId));
+  return rows.filter((row) => !row.includes(world.stranger.form.accountId)).sort();
 }
 
 /** The reply, or the code of the refusal. The call must change nothing of the owner's. */

@@ -39,8 +39,17 @@ export async function createInvitation(
   return { code, link: settings.publicUrl && `${settings.publicUrl}/#${fragment}` };
 }
 
-export async function isInvited({ db, now }: Turn, email: string, code: string): Promise<boolean> {
-  // An update, so that two sign-ups with the first account's link take turns.
+export async function isInvited(turn: Turn, email: string, code: string): Promise<boolean> {
+  const { db, now } = turn;
+  // There can be several links to the first account, so their holders take turns on one common row.
+  if (await isFirstAccountCode(turn, code)) {
+    await db
+      .updateTable('server_state')
+      .set((row) => ({ value: row.ref('value') }))
+      .where('name', '=', 'epoch')
+      .execute();
+  }
+  // An update, so that two sign-ups with one code take turns.
   const invitation = await db
     .updateTable('invitations')
     .set((row) => ({ expires_at: row.ref('expires_at') }))
