@@ -17,7 +17,7 @@ test('check 4: a video added offline shows as paused, and completes once online'
   ]);
   await expect(tile(page, 'Clip.mp4, waiting for backup')).toBeVisible();
   await chip(page, 'Paused (offline)').click();
-  await expect(page.getByText('1 · 3 MB')).toBeVisible();
+  await expect(page.getByText('1 item · 3 MB')).toBeVisible();
   await expectAccessible(page);
   expect(await server.objectFiles()).toEqual([]);
 
