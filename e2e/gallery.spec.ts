@@ -27,6 +27,7 @@ test('a library of many years can be scrubbed, selected, deleted and brought bac
     await page.getByText('2014', { exact: true }).click({ force: true });
     await expect(tile(page, labelOf(2014, 0))).toBeInViewport();
     await page.getByRole('tab', { name: 'Settings' }).click();
+    await expect(page.getByText('60 items, encrypted')).toBeVisible();
     await page.goBack();
     await expect(tile(page, labelOf(2014, 0))).toBeInViewport();
     await press(page, 'Larger thumbnails');

@@ -103,7 +103,10 @@ export function RowList({
       scrollEventThrottle={16}
       onLoad={() => setMeasured(true)}
       onCommitLayoutEffect={restore}
-      onScroll={(event) => remember(event.nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        // The web reports once more after scrolling ends, and a page hidden by then reads as zero.
+        if (layoutMeasurement.height > 0) remember(contentOffset.y);
+      }}
     />
   );
 }
